@@ -1,0 +1,29 @@
+import { type CreateTableBuilder, type Dialect, type Kysely } from 'kysely';
+
+/** Everything in which SQLite and PostgreSQL differ. Queries and migrations are written once against this. */
+export interface StoreDialect {
+  readonly kysely: Dialect;
+  readonly bytesType: 'blob' | 'bytea';
+  /** Keeps a table's rows in the order of its primary key, where the database can. */
+  clustered<Table extends string, Column extends string>(
+    table: CreateTableBuilder<Table, Column>
+  ): CreateTableBuilder<Table, Column>;
+  /** Tells the other nodes, on commit, that there are new messages. */
+  announce<Tables>(transaction: Kysely<Tables>): Promise<void>;
+  /** Hears other nodes' announcements until the returned function is called. */
+  listen(onAnnouncement: () => void): () => Promise<void>;
+  /** Removes deleted rows' bytes from the files that we own. */
+  scrub<Tables>(db: Kysely<Tables>): Promise<void>;
+}
+
+const storeFailures = new WeakSet<object>();
+
+/** Marks an error as the database's, so that it becomes a 503 and not a 500. */
+export function markStoreFailure<Failure>(error: Failure): Failure {
+  if (error instanceof Object) storeFailures.add(error);
+  return error;
+}
+
+export function isStoreFailure(error: unknown): boolean {
+  return error instanceof Object && storeFailures.has(error);
+}

@@ -1,0 +1,2 @@
+/** Filled by `cpr-alert import`. */
+export type ImportedTables = Record<never, never>;

@@ -1,0 +1,81 @@
+import { type AvailabilityBlock, type Fix, standingOf } from '@cpr-alert/core';
+
+import { chunks } from '@/db/chunks';
+import { type Write } from '@/db/store';
+
+import { encodeFacts } from './facts';
+
+const NO_FIX = { fixLat: null, fixLng: null, fixAt: null };
+
+/** Rewrites a volunteer's roster row from their own tables. Every write that could affect selection ends with this. */
+export async function stampVolunteer({ db, revision }: Write, volunteerId: string): Promise<void> {
+  const volunteer = await db
+    .selectFrom('volunteers')
+    .leftJoin('devices', 'devices.volunteerId', 'volunteers.id')
+    .leftJoin('recipients', (join) =>
+      join.onRef('recipients.volunteerId', '=', 'volunteers.id').on((is) => is('engaged', '=', is.lit(1)))
+    )
+    .select(['cprCertDate', 'pausedUntil', 'availableNow', 'blocks', 'locationMode', 'notificationsAllowed', 'engaged'])
+    .where('volunteers.id', '=', volunteerId)
+    .executeTakeFirst();
+
+  const facts = volunteer && {
+    ...standingOf({
+      ...volunteer,
+      availableNow: volunteer.availableNow === 1,
+      blocks: JSON.parse(volunteer.blocks) as AvailabilityBlock[],
+      busy: volunteer.engaged === 1,
+    }),
+    pushable: volunteer.notificationsAllowed === 1,
+    sharesLocation: volunteer.locationMode !== 'none',
+    addresses: await db.selectFrom('addresses').select(['lat', 'lng']).where('volunteerId', '=', volunteerId).execute(),
+  };
+
+  const stamp = {
+    revision,
+    factsRevision: revision,
+    ...(facts ? { facts: encodeFacts(facts) } : { facts: null, ...NO_FIX }),
+  };
+  await db
+    .insertInto('roster')
+    .values({ volunteerId, ...stamp })
+    .onConflict((conflict) => conflict.column('volunteerId').doUpdateSet(stamp))
+    .execute();
+}
+
+/** Stores fixes by volunteer id. They must be on the roster: the insert is only a way to update many rows at once. */
+export async function stampFixes({ db, revision }: Write, fixes: ReadonlyMap<string, Fix>): Promise<void> {
+  for (const chunk of chunks([...fixes])) {
+    await db
+      .insertInto('roster')
+      .values(
+        chunk.map(([volunteerId, { lat, lng, at }]) => ({
+          volunteerId,
+          revision,
+          factsRevision: revision,
+          fixLat: lat,
+          fixLng: lng,
+          fixAt: at,
+        }))
+      )
+      .onConflict((conflict) =>
+        conflict.column('volunteerId').doUpdateSet(({ ref }) => ({
+          revision: ref('excluded.revision'),
+          fixLat: ref('excluded.fixLat'),
+          fixLng: ref('excluded.fixLng'),
+          fixAt: ref('excluded.fixAt'),
+        }))
+      )
+      .execute();
+  }
+}
+
+export async function eraseFixes({ db, revision }: Write, volunteerIds: readonly string[]): Promise<void> {
+  for (const chunk of chunks(volunteerIds)) {
+    await db
+      .updateTable('roster')
+      .set({ revision, ...NO_FIX })
+      .where('volunteerId', 'in', chunk)
+      .execute();
+  }
+}
