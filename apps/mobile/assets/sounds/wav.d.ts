@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** Metro's id of the asset. */
+  const asset: number;
+  export default asset;
+}

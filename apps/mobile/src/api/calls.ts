@@ -1,0 +1,28 @@
+import { type AnswerAction, type Call, callSchema } from '@cpr-alert/core';
+
+import { learnServerTime } from '@/lib/clock';
+
+import { toApiError } from './common/api-error';
+import { request } from './common/client';
+
+/** Under the 5 s between two tries of an answer. */
+const ANSWER_TIMEOUT_MS = 4500;
+
+export async function getCalls(): Promise<Call[]> {
+  const calls = await request(callSchema.array(), { url: '/alarms' });
+  if (calls[0]) learnServerTime(calls[0].serverTime);
+  return calls;
+}
+
+/** The call as it stands afterwards, whether the answer was taken or refused. Null if the server has no such call. */
+export async function postAnswer(callId: string, action: AnswerAction): Promise<Call | null> {
+  const url = `/alarms/${encodeURIComponent(callId)}/respond`;
+  try {
+    return await request(callSchema, { method: 'POST', url, data: { action }, timeout: ANSWER_TIMEOUT_MS });
+  } catch (error) {
+    const { reply } = toApiError(error);
+    if (reply?.status === 409) return callSchema.parse(reply.body);
+    if (reply?.status === 404) return null;
+    throw error;
+  }
+}

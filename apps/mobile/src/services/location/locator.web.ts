@@ -1,0 +1,82 @@
+import { type ReportedFix, WORST_ACCURACY_M } from '@cpr-alert/core';
+
+import { inTurn, within } from '@/lib/async';
+
+import { FIX_TIMEOUT_MS, type Locator, toFix } from './types';
+
+const OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 0 };
+
+let handleFixes: (fixes: ReportedFix[]) => Promise<void> = async () => undefined;
+let isTracking = false;
+let watchId: number | null = null;
+
+/** A browser does not say how precise it is, and some forget a grant, so its last answer stands in for both. */
+let lastAnswer: 'precise' | 'coarse' | 'refused' | 'nothing' | null = null;
+
+function note(position: GeolocationPosition): ReportedFix {
+  const fix = toFix(position);
+  lastAnswer = fix.accuracyM > WORST_ACCURACY_M ? 'coarse' : 'precise';
+  return fix;
+}
+
+function noteFailure({ code, PERMISSION_DENIED }: GeolocationPositionError): null {
+  lastAnswer = code === PERMISSION_DENIED ? 'refused' : (lastAnswer ?? 'nothing');
+  return null;
+}
+
+function setWatching(isWatching: boolean): void {
+  if (watchId !== null) navigator.geolocation.clearWatch(watchId);
+  watchId = isWatching
+    ? navigator.geolocation.watchPosition((position) => void handleFixes([note(position)]), noteFailure, OPTIONS)
+    : null;
+}
+
+/**
+ * A watch is silent while the browser lies still, so staying fresh takes a new request. With `maximumAge: 0` the
+ * browser vouches for the position as of that request, even where it repeats an old timestamp.
+ */
+function askForPosition(): Promise<ReportedFix | null> {
+  const askedAt = Date.now();
+  return new Promise((resolve) =>
+    navigator.geolocation.getCurrentPosition(
+      ({ coords, timestamp }) =>
+        resolve(note({ coords, timestamp: Math.max(timestamp, askedAt) } as GeolocationPosition)),
+      (error) => resolve(noteFailure(error)),
+      { ...OPTIONS, timeout: FIX_TIMEOUT_MS }
+    )
+  );
+}
+
+const currentFix = inTurn(async () => {
+  // Beside a running watch, Chromium holds the request back until the position changes.
+  setWatching(false);
+  const fix = await within(FIX_TIMEOUT_MS, askForPosition());
+  setWatching(isTracking);
+  return fix;
+});
+
+export const locator: Locator = {
+  async readAccess() {
+    const { state } = await navigator.permissions.query({ name: 'geolocation' });
+    if (state === 'denied') return 'denied';
+    if (state === 'prompt' && lastAnswer === null) return 'undetermined';
+    if (state === 'granted' && lastAnswer !== 'precise' && lastAnswer !== 'nothing') await currentFix();
+    if (lastAnswer === 'refused') return 'denied';
+    return lastAnswer === 'coarse' ? 'approximate' : 'while_using';
+  },
+  async requestAccess() {
+    await askForPosition();
+  },
+  onFixes(handler) {
+    handleFixes = handler;
+  },
+  async start() {
+    isTracking = true;
+    setWatching(true);
+  },
+  async stop() {
+    isTracking = false;
+    setWatching(false);
+  },
+  currentFix,
+};

@@ -1,0 +1,97 @@
+import { LONGEST_POLL_S, type PushMessage, SECOND_MS } from '@cpr-alert/core';
+import { z } from 'zod';
+
+import { getPushes, postPushAck } from '@/api/device';
+import { installStorage } from '@/lib/storage';
+
+/**
+ * Resolves to whether the volunteer can now see it. Only then is the push acknowledged; otherwise the server
+ * follows up by SMS. If it rejects, the push is delivered again.
+ */
+export type PushHandler = (message: PushMessage) => Promise<boolean>;
+
+/** How alarms reach this phone. A version for APNs or FCM would take the place of the local one below. */
+export interface PushChannel {
+  /** The token by which the server addresses this phone. */
+  register(): Promise<string>;
+  onAlarm(handler: PushHandler): void;
+  /** For cancellations and closings. */
+  onCancel(handler: PushHandler): void;
+  /** Starts listening, or cuts short the wait after a failure. Cheap to call at every wake-up. */
+  listen(): void;
+  /** Drops a connection that may have died unnoticed, and listens anew. */
+  reconnect(): void;
+  close(): void;
+}
+
+const RETRY_MS = 5 * SECOND_MS;
+
+const savedToken = installStorage.slot('push-token', z.string());
+
+/** The local stand-in: a long poll on our own server. It works only while the app's process runs. */
+function createLongPollChannel(): PushChannel {
+  const handlers: { alarm?: PushHandler; cancel?: PushHandler } = {};
+  let connection: AbortController | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let lastHandledId = 0;
+
+  async function receive(waitS: number, signal: AbortSignal): Promise<void> {
+    for (const message of await getPushes({ after: lastHandledId, waitS }, signal)) {
+      const isShown = await handlers[message.kind === 'alarm' ? 'alarm' : 'cancel']?.(message);
+      if (isShown) await postPushAck([message.id]);
+      if (signal.aborted) return;
+      lastHandledId = message.id;
+    }
+  }
+
+  // Each reply starts the next request, and the first retry needs no timer: Android stops those in the background.
+  async function poll({ signal }: AbortController): Promise<void> {
+    let waitS = 0;
+    let failuresInARow = 0;
+    while (!signal.aborted && failuresInARow < 2) {
+      try {
+        await receive(waitS, signal);
+        waitS = LONGEST_POLL_S;
+        failuresInARow = 0;
+      } catch {
+        failuresInARow += 1;
+      }
+    }
+    if (signal.aborted) return;
+    connection = null;
+    retryTimer = setTimeout(listen, RETRY_MS);
+  }
+
+  function listen(): void {
+    if (connection) return;
+    clearTimeout(retryTimer);
+    connection = new AbortController();
+    void poll(connection);
+  }
+
+  function close(): void {
+    clearTimeout(retryTimer);
+    connection?.abort();
+    connection = null;
+    lastHandledId = 0;
+  }
+
+  return {
+    async register() {
+      // It only names this installation: what admits the poll is the session token.
+      const token = savedToken.read() ?? `local-${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+      savedToken.write(token);
+      return token;
+    },
+    onAlarm: (handler) => void (handlers.alarm = handler),
+    onCancel: (handler) => void (handlers.cancel = handler),
+    listen,
+    reconnect() {
+      close();
+      listen();
+    },
+    close,
+  };
+}
+
+export const pushChannel = createLongPollChannel();

@@ -1,0 +1,30 @@
+import { nearbyAedSchema, positionSchema } from '@cpr-alert/core';
+import { z } from 'zod';
+
+import { getAddresses } from '@/api/account';
+import { getAeds } from '@/api/region';
+import { givesPrecisePosition } from '@/services/location/access';
+import { locator } from '@/services/location/locator';
+import { useAddressesStore } from '@/stores/addresses/store';
+import { createCachedStore } from '@/stores/common/cached-store';
+import { knownPermissions } from '@/stores/permissions/store';
+
+const originSchema = positionSchema.extend({ source: z.enum(['position', 'address']) });
+export type AedOrigin = z.infer<typeof originSchema>;
+
+async function findOrigin(): Promise<AedOrigin | null> {
+  const { location } = await knownPermissions();
+  const fix = givesPrecisePosition(location) ? await locator.currentFix() : null;
+  if (fix) return { lat: fix.lat, lng: fix.lng, source: 'position' };
+  const [address] = useAddressesStore.getState().data ?? (await getAddresses());
+  return address ? { lat: address.lat, lng: address.lng, source: 'address' } : null;
+}
+
+export const useAedsStore = createCachedStore({
+  key: 'aeds',
+  schema: z.object({ origin: originSchema.nullable(), aeds: nearbyAedSchema.array() }),
+  async load() {
+    const origin = await findOrigin();
+    return { origin, aeds: origin ? await getAeds(origin) : [] };
+  },
+});

@@ -1,0 +1,76 @@
+import { SECOND_MS } from '@cpr-alert/core';
+
+import { isInForeground, onForeground } from '@/services/app-state';
+import { type NoticeAction } from '@/services/notifications/types';
+import { keepScreenAwake, showOverLockScreen } from '@/services/screen';
+import { useMetronomeStore } from '@/stores/metronome/store';
+import { usePermissionsStore } from '@/stores/permissions/store';
+
+import { syncAlerts } from './alerts';
+import { isOffered, offerKey } from './ledger';
+import { fetchCalls, sendAnswers, settleCalls, useCallsStore } from './store';
+
+const RETRY_MS = 5 * SECOND_MS;
+
+/** A push only says that there is news. What is shown is the server's present state, so a late push cannot ring. */
+export async function handlePush(): Promise<boolean> {
+  await Promise.all([fetchCalls(), usePermissionsStore.getState().refresh()]);
+  const areAlertsShown = await syncAlerts();
+  return isInForeground() || (areAlertsShown && usePermissionsStore.getState().canAlert);
+}
+
+/** A button on a notification counts only for the offer that it was made for, and only while that is open. */
+export async function handleNoticeAction(id: string, action: NoticeAction): Promise<void> {
+  const findOffer = (): string | undefined => {
+    const ledger = settleCalls();
+    return ledger.calls.find((call) => offerKey(call) === id && isOffered(ledger, call))?.id;
+  };
+  if (!findOffer()) await fetchCalls().catch(() => undefined);
+  const callId = findOffer();
+  if (callId) useCallsStore.getState().answer(callId, action);
+  await Promise.all([sendAnswers(), syncAlerts()]);
+}
+
+/** One who was alerted by SMS gets no push when the alarm changes, so a live alarm is also polled. */
+function retryAndPoll(): void {
+  const { alarm } = useCallsStore.getState();
+  void sendAnswers();
+  if (alarm && (alarm.kind !== 'ended' || alarm.canStillGo)) fetchCalls().catch(() => undefined);
+}
+
+let timers: ReturnType<typeof setInterval>[] = [];
+
+function keepTime(isNeeded: boolean): void {
+  if (isNeeded === timers.length > 0) return;
+  timers.forEach(clearInterval);
+  timers = isNeeded ? [setInterval(settleCalls, SECOND_MS), setInterval(retryAndPoll, RETRY_MS)] : [];
+}
+
+function needsScreen(): boolean {
+  const { alarm } = useCallsStore.getState();
+  return alarm !== null && (alarm.kind !== 'ended' || useMetronomeStore.getState().isRunning);
+}
+
+/** From here on the device follows the calls: timers, lock screen, screen, metronome and notifications. */
+export function attendToCalls(): void {
+  let isAwake = false;
+  const holdScreen = (): void => {
+    isAwake = needsScreen();
+    void keepScreenAwake(isAwake && isInForeground());
+  };
+  const follow = (): void => {
+    const { alarm, isSending } = useCallsStore.getState();
+    const metronome = useMetronomeStore.getState();
+    keepTime(alarm !== null || isSending);
+    // Before the notification, whose full-screen launch must find it switched on.
+    showOverLockScreen(alarm !== null);
+    if (!alarm && metronome.isRunning) metronome.stop();
+    if (needsScreen() !== isAwake) holdScreen();
+    void syncAlerts();
+  };
+
+  useCallsStore.subscribe(follow);
+  useMetronomeStore.subscribe(follow);
+  onForeground(holdScreen);
+  follow();
+}
