@@ -45,6 +45,18 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     '@rnmapbox/maps',
+    './plugins/with-alarm-sound',
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // Notifee's core is a Maven repository inside its npm package. The path starts at android/app.
+          extraMavenRepos: ['../../../../node_modules/@notifee/react-native/android/libs'],
+          // The task manager finds the location task's class by its name.
+          extraProguardRules: '-keep class expo.modules.location.** { *; }',
+        },
+      },
+    ],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_RED }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
@@ -53,6 +65,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_PURPOSE,
         locationAlwaysPermission: LOCATION_PURPOSE,
         locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
+        // Never shown, but the library links Core Motion, and Apple then wants a text.
+        motionUsagePermission: 'CPR Alert does not read motion data.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -1,7 +1,7 @@
 import { type AudioPlayer, type AudioSource, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import alarmSound from '../../assets/sounds/alarm.wav';
-import metronomeSound from '../../assets/sounds/metronome.wav';
+import alarmSound from '@assets/sounds/alarm.wav';
+import metronomeSound from '@assets/sounds/metronome.wav';
 
 interface Loop {
   play(): Promise<void>;

@@ -64,11 +64,12 @@ async function readAccess(): Promise<NotificationAccess> {
   const isUnasked = isAndroid
     ? !isAllowed && !hasAsked.read()
     : authorizationStatus === AuthorizationStatus.NOT_DETERMINED;
+  const offersCritical = !isAndroid && ios.criticalAlert !== IOSNotificationSetting.NOT_SUPPORTED;
   const refusal = isUnasked ? 'undetermined' : 'denied';
   return {
     notifications: canAlert ? 'granted' : refusal,
     canAlert,
-    criticalAlerts: isAndroid ? null : ios.criticalAlert === IOSNotificationSetting.ENABLED,
+    criticalAlerts: offersCritical ? ios.criticalAlert === IOSNotificationSetting.ENABLED : null,
     batteryRestricted: isAndroid ? await notifee.isBatteryOptimizationEnabled() : null,
   };
 }

@@ -4,7 +4,7 @@ export interface NotificationAccess {
   notifications: 'granted' | 'denied' | 'undetermined';
   /** Whether an alarm can be shown while the volunteer is not looking at the app. */
   canAlert: boolean;
-  /** iOS only: whether alarms sound through the mute switch. */
+  /** Whether alarms sound through the mute switch. Only on iOS, in a build with Apple's entitlement. */
   criticalAlerts: boolean | null;
   /** Android only: whether battery optimisation may cut the app off. */
   batteryRestricted: boolean | null;

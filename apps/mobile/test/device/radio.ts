@@ -1,0 +1,95 @@
+import { device } from './state';
+
+/** What the app is built with. Its requests never go there: the radio sends them to the test's server. */
+export const APP_API_URL = 'http://server.invalid';
+
+export interface Exchange {
+  /** As in `POST /device/location`. */
+  route: string;
+  at: number;
+  body?: Record<string, unknown>;
+  reply?: Record<string, unknown>;
+}
+
+interface Flight {
+  config: { url: string; params?: Record<string, number>; headers: Record<string, string> };
+  cut(): void;
+}
+
+function newRadio() {
+  return {
+    serverUrl: '',
+    /** Every request that the app made, also those that did not get through. */
+    log: [] as Exchange[],
+    inFlight: new Set<Flight>(),
+    /** Awaited on the way out and on the way back. One that throws loses the request or the reply. */
+    onRequest: async (_exchange: Exchange): Promise<void> => undefined,
+    onReply: async (_exchange: Exchange): Promise<void> => undefined,
+    syncServerClock: async (): Promise<void> => undefined,
+  };
+}
+
+const globals = globalThis as { fakeRadio?: ReturnType<typeof newRadio> };
+export const radio = (globals.fakeRadio ??= newRadio());
+
+export function cutConnections(): void {
+  radio.inFlight.forEach((flight) => flight.cut());
+  radio.inFlight.clear();
+}
+
+export function resetRadio(serverUrl: string): void {
+  cutConnections();
+  Object.assign(radio, newRadio(), { serverUrl });
+}
+
+export function requestsTo(route: string): Exchange[] {
+  return radio.log.filter((exchange) => exchange.route === route);
+}
+
+/** The real axios over real HTTP, with the phone's connection between the app and the server. */
+export function loadAxios() {
+  const axios = jest.requireActual('axios');
+  const http = axios.getAdapter('http');
+  const process = device.process;
+  const networkError = (config) => new axios.AxiosError('Network Error', 'ERR_NETWORK', config);
+
+  async function send(config, exchange: Exchange, signal: AbortSignal) {
+    if (!device.isOnline) throw networkError(config);
+    await radio.syncServerClock();
+    await radio.onRequest(exchange).catch(() => Promise.reject(networkError(config)));
+    const response = await http({
+      ...config,
+      baseURL: radio.serverUrl,
+      signal,
+      timeout: 0,
+      maxRedirects: 0,
+      proxy: false,
+    });
+    exchange.reply = response.data ? JSON.parse(response.data) : undefined;
+    await radio.onReply(exchange).catch(() => Promise.reject(networkError(config)));
+    return response;
+  }
+
+  function adapter(config) {
+    const route = `${config.method.toUpperCase()} ${config.url}`;
+    const exchange = { route, at: Date.now(), body: config.data && JSON.parse(config.data) };
+    const connection = new AbortController();
+    const flight = { config, cut: () => connection.abort() };
+    config.signal?.addEventListener('abort', flight.cut);
+    radio.log.push(exchange);
+    radio.inFlight.add(flight);
+
+    return new Promise((resolve, reject) => {
+      // A process that has died hears no more.
+      const land = (finish) => (outcome) => {
+        radio.inFlight.delete(flight);
+        config.signal?.removeEventListener('abort', flight.cut);
+        if (device.process === process) finish(outcome);
+      };
+      send(config, exchange, connection.signal).then(land(resolve), land(reject));
+    });
+  }
+
+  const create = (defaults) => axios.create(defaults?.baseURL === APP_API_URL ? { ...defaults, adapter } : defaults);
+  return { ...axios, __esModule: true, default: axios, create };
+}
