@@ -1,2 +1,47 @@
-/** Filled by `cpr-alert import`. */
-export type ImportedTables = Record<never, never>;
+import { type Aed, type Instant } from '@cpr-alert/core';
+
+export type ImportKind = 'gazetteer' | 'aeds' | 'faq';
+
+interface ImportedRow {
+  importId: number;
+  /** The row's rank within its import. */
+  seq: number;
+}
+
+/** Filled by `cpr-alert import`. A row counts only while a source points at its import, and never changes. */
+export interface ImportedTables {
+  imports: {
+    id: number;
+    /** Renewed by every step of a running import. Zero once it is published or given up. */
+    leaseUntil: Instant;
+  };
+  sources: { kind: ImportKind; name: string; importId: number; publishedAt: Instant };
+
+  /** The postcode, street and suffix are in the form in which they are compared. */
+  gazetteer: ImportedRow & {
+    postcode: string;
+    street: string;
+    houseNumber: number;
+    suffix: string;
+    place: string;
+    region: string;
+    lat: number;
+    lng: number;
+  };
+  /** Neighbouring points of one place, all within `radiusM` of the one at x, y, z. */
+  gazetteerPatches: ImportedRow & {
+    placeKey: string;
+    region: string;
+    x: number;
+    y: number;
+    z: number;
+    radiusM: number;
+    points: Buffer;
+  };
+  aeds: ImportedRow &
+    Omit<Aed, 'open247'> & {
+      /** When a volunteer may be sent to it; see `Schedule`. */
+      schedule: string;
+    };
+  faq: ImportedRow & { question: string; answer: string };
+}

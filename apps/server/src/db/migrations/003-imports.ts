@@ -1,5 +1,86 @@
-import { type Kysely } from 'kysely';
+import { type CreateTableBuilder, type Kysely } from 'kysely';
 
 import { type StoreDialect } from '../dialect';
+import { primaryKey, required } from './columns';
 
-export async function createImportedTables(_db: Kysely<unknown>, _dialect: StoreDialect): Promise<void> {}
+function importedColumns(table: CreateTableBuilder<string>): CreateTableBuilder<string, string> {
+  return table.addColumn('importId', 'integer', required).addColumn('seq', 'integer', required);
+}
+
+export async function createImportedTables({ schema }: Kysely<unknown>, dialect: StoreDialect): Promise<void> {
+  await schema
+    .createTable('imports')
+    .addColumn('id', 'integer', primaryKey)
+    .addColumn('leaseUntil', 'bigint', required)
+    .execute();
+
+  await schema
+    .createTable('sources')
+    .addColumn('kind', 'text', required)
+    .addColumn('name', 'text', required)
+    .addColumn('importId', 'integer', required)
+    .addColumn('publishedAt', 'bigint', required)
+    .addPrimaryKeyConstraint('sourcesKey', ['kind', 'name'])
+    .execute();
+
+  await schema
+    .createTable('gazetteer')
+    .$call(importedColumns)
+    .addColumn('postcode', 'text', required)
+    .addColumn('street', 'text', required)
+    .addColumn('houseNumber', 'integer', required)
+    .addColumn('suffix', 'text', required)
+    .addColumn('place', 'text', required)
+    .addColumn('region', 'text', required)
+    .addColumn('lat', 'double precision', required)
+    .addColumn('lng', 'double precision', required)
+    .addPrimaryKeyConstraint('gazetteerKey', ['importId', 'postcode', 'street', 'houseNumber', 'seq'])
+    .$call(dialect.clustered)
+    .execute();
+
+  await schema
+    .createTable('gazetteerPatches')
+    .$call(importedColumns)
+    .addColumn('placeKey', 'text', required)
+    .addColumn('region', 'text', required)
+    .addColumn('x', 'double precision', required)
+    .addColumn('y', 'double precision', required)
+    .addColumn('z', 'double precision', required)
+    .addColumn('radiusM', 'double precision', required)
+    .addColumn('points', dialect.bytesType, required)
+    .addPrimaryKeyConstraint('gazetteerPatchesKey', ['importId', 'seq'])
+    .execute();
+  await schema
+    .createIndex('gazetteerPatchesByPosition')
+    .on('gazetteerPatches')
+    .columns(['importId', 'z', 'x', 'y', 'radiusM'])
+    .execute();
+  await schema
+    .createIndex('gazetteerPatchesByPlace')
+    .on('gazetteerPatches')
+    .columns(['importId', 'placeKey'])
+    .execute();
+
+  await schema
+    .createTable('aeds')
+    .$call(importedColumns)
+    .addColumn('id', 'text', required)
+    .addColumn('lat', 'double precision', required)
+    .addColumn('lng', 'double precision', required)
+    .addColumn('locationDescription', 'text', required)
+    .addColumn('accessNotes', 'text', required)
+    .addColumn('openingHours', 'text', required)
+    .addColumn('lastCheckedAt', 'text')
+    .addColumn('schedule', 'text', required)
+    .addPrimaryKeyConstraint('aedsKey', ['importId', 'seq'])
+    .$call(dialect.clustered)
+    .execute();
+
+  await schema
+    .createTable('faq')
+    .$call(importedColumns)
+    .addColumn('question', 'text', required)
+    .addColumn('answer', 'text', required)
+    .addPrimaryKeyConstraint('faqKey', ['importId', 'seq'])
+    .execute();
+}

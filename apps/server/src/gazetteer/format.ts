@@ -1,0 +1,54 @@
+import { MEGABYTE } from '@/imports/file-text';
+import { BadRow, type Format } from '@/imports/format';
+import { POSITION_COLUMNS, positionIn, quoted, textIn } from '@/imports/values';
+
+import { postcodeKey } from './address-keys';
+import { type GazetteerRow } from './load';
+
+const LONGEST_NAME = 200;
+const LONGEST_CODE = 40;
+
+const COLUMNS = {
+  ...POSITION_COLUMNS,
+  postcode: ['postcode', 'postalcode', 'zip', 'zipcode', 'plz', 'postleitzahl', 'pc6', 'addrpostcode'],
+  street: ['street', 'streetname', 'straat', 'straatnaam', 'openbareruimte', 'strasse', 'addrstreet'],
+  number: ['housenumber', 'number', 'huisnummer', 'huisnr', 'hausnummer', 'addrhousenumber'],
+  letter: ['houseletter', 'huisletter'],
+  addition: ['addition', 'suffix', 'unit', 'huisnummertoevoeging', 'toevoeging'],
+  place: ['city', 'place', 'placename', 'town', 'woonplaats', 'woonplaatsnaam', 'plaats', 'ort', 'addrcity'],
+  municipality: ['municipality', 'gemeente', 'gemeentenaam', 'gemeinde', 'adminname2'],
+};
+
+/** Country, postcode, place, three levels of name and code, latitude, longitude and accuracy. */
+const GEONAMES_HEADER = ['', 'postcode', 'place', '', '', 'municipality', '', '', '', 'lat', 'lon', ''];
+
+function isGeoNames(row: readonly string[]): boolean {
+  const isDegrees = (cell = ''): boolean => /^-?\d{1,3}([.,]\d+)?$/.test(cell.trim());
+  return /^[A-Z]{2}$/i.test(row[0]?.trim() ?? '') && isDegrees(row[9]) && isDegrees(row[10]);
+}
+
+/** GeoNames postal files, and address tables such as BAG and OpenAddresses. */
+export const GAZETTEER_FORMAT: Format<keyof typeof COLUMNS, GazetteerRow> = {
+  columns: COLUMNS,
+  required: ['postcode', 'lat', 'lng'],
+  impliedHeader: (row) => (isGeoNames(row) ? GEONAMES_HEADER : undefined),
+  multiline: false,
+  maxBytes: 4096 * MEGABYTE,
+  maxRows: 30_000_000,
+
+  toRow(cells) {
+    const postcode = textIn(cells.postcode, 'postcode', LONGEST_CODE);
+    if (!postcodeKey(postcode)) throw new BadRow('it has no postcode');
+    const houseNumber = cells.number && `${cells.number} ${cells.letter} ${cells.addition}`;
+    if (cells.number && !/\d/.test(cells.number))
+      throw new BadRow(`its house number ${quoted(cells.number)} has no digits`);
+    return {
+      ...positionIn(cells),
+      postcode,
+      place: textIn(cells.place, 'place', LONGEST_NAME),
+      municipality: textIn(cells.municipality, 'municipality', LONGEST_NAME),
+      street: textIn(cells.street, 'street', LONGEST_NAME),
+      houseNumber: textIn(houseNumber, 'house number', LONGEST_CODE),
+    };
+  },
+};

@@ -1,0 +1,82 @@
+import { distanceM, EARTH_RADIUS_M, type Position, RADIANS_PER_DEGREE } from '@cpr-alert/core';
+
+import { type Staged } from '@/imports/staging';
+import { nameKey } from '@/imports/words';
+
+const CELL_DEGREES = 0.03;
+/** No patch is wider than its cell's diagonal at the equator. */
+export const WIDEST_PATCH_M = 4800;
+const POINTS_PER_PATCH = 500;
+/** Bounds an import's memory, whatever the order of its file. */
+const MOST_POINTS_HELD = 500_000;
+const MOST_PATCHES_HELD = 50_000;
+const UNITS_PER_DEGREE = 1e7;
+const BYTES_PER_POINT = 8;
+
+type Patch = Staged<'gazetteerPatches'>;
+
+interface OpenPatch {
+  readonly place: string;
+  readonly region: string;
+  /** Latitude and longitude of each point in turn. */
+  readonly units: number[];
+}
+
+/** Metres from the earth's centre, where a distance needs no trigonometry and the 180th meridian is no edge. */
+export function inSpace({ lat, lng }: Position): { x: number; y: number; z: number } {
+  const [north, east] = [lat * RADIANS_PER_DEGREE, lng * RADIANS_PER_DEGREE];
+  const ring = EARTH_RADIUS_M * Math.cos(north);
+  return { x: ring * Math.cos(east), y: ring * Math.sin(east), z: EARTH_RADIUS_M * Math.sin(north) };
+}
+
+export function pointsOf(packed: Buffer): Position[] {
+  const points: Position[] = [];
+  for (let at = 0; at < packed.length; at += BYTES_PER_POINT) {
+    points.push({ lat: packed.readInt32LE(at) / UNITS_PER_DEGREE, lng: packed.readInt32LE(at + 4) / UNITS_PER_DEGREE });
+  }
+  return points;
+}
+
+/** The one of some points, at least one, that lies nearest to their mean. */
+export function middleOf<Point extends Position>(points: readonly Point[]): Point {
+  const mean = (axis: keyof Position): number => points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  const centre = { lat: mean('lat'), lng: mean('lng') };
+  return points.reduce((best, point) => (distanceM(point, centre) < distanceM(best, centre) ? point : best));
+}
+
+function close({ place, region, units }: OpenPatch): Patch {
+  const packed = Buffer.alloc(4 * units.length);
+  units.forEach((value, index) => packed.writeInt32LE(value, 4 * index));
+  const points = pointsOf(packed);
+  const anchor = middleOf(points);
+  const radiusM = Math.max(...points.map((point) => distanceM(point, anchor)));
+  return { placeKey: nameKey(place), region, ...inSpace(anchor), radiusM, points: packed };
+}
+
+/** Groups a stream of points into patches, so that a search by position reads a few rows and not a city's worth. */
+export class Patcher {
+  readonly #open = new Map<string, OpenPatch>();
+  #pointsHeld = 0;
+
+  /** Yields the patches that this point completes. */
+  *add({ lat, lng }: Position, place: string, region: string): Generator<Patch> {
+    const key = `${Math.floor(lat / CELL_DEGREES)} ${Math.floor(lng / CELL_DEGREES)} ${place}\n${region}`;
+    const patch = this.#open.get(key) ?? { place, region, units: [] };
+    if (patch.units.length === 0) this.#open.set(key, patch);
+    patch.units.push(Math.round(lat * UNITS_PER_DEGREE), Math.round(lng * UNITS_PER_DEGREE));
+    this.#pointsHeld += 1;
+
+    if (patch.units.length === 2 * POINTS_PER_PATCH) {
+      this.#open.delete(key);
+      this.#pointsHeld -= POINTS_PER_PATCH;
+      yield close(patch);
+    }
+    if (this.#pointsHeld >= MOST_POINTS_HELD || this.#open.size >= MOST_PATCHES_HELD) yield* this.drain();
+  }
+
+  *drain(): Generator<Patch> {
+    for (const patch of this.#open.values()) yield close(patch);
+    this.#open.clear();
+    this.#pointsHeld = 0;
+  }
+}
