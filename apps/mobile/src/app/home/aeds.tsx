@@ -1,0 +1,1 @@
+export { AedsScreen as default } from '@/components/aeds/aeds-screen';

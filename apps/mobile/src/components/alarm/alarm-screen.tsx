@@ -1,0 +1,21 @@
+import { type ReactNode } from 'react';
+
+import { useCallsStore } from '@/stores/calls/store';
+
+import { ActiveAlarmScreen } from './active-alarm';
+import { EndedAlarmScreen } from './ended-alarm';
+import { IncomingAlarmScreen } from './incoming-alarm';
+
+export function AlarmScreen(): ReactNode {
+  const alarm = useCallsStore((state) => state.alarm);
+  if (!alarm) return null;
+  const key = `${alarm.call.id}/${alarm.call.round}`;
+  switch (alarm.kind) {
+    case 'incoming':
+      return <IncomingAlarmScreen key={key} call={alarm.call} />;
+    case 'active':
+      return <ActiveAlarmScreen key={key} alarm={alarm} />;
+    case 'ended':
+      return <EndedAlarmScreen key={key} alarm={alarm} />;
+  }
+}

@@ -1,0 +1,34 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/button';
+import { LocateFixed } from '@/components/ui/icons';
+
+import { MapCanvas } from './map-canvas';
+import { type MapCanvasProps } from './map-content';
+
+interface MapFrameProps extends MapCanvasProps {
+  label: string;
+  className: string;
+}
+
+/** A map with its recentre button. All that it shows is also on the screen in words. */
+export function MapFrame({ label, className, ...canvas }: MapFrameProps): ReactNode {
+  const { t } = useTranslation();
+  const [recentred, setRecentred] = useState(0);
+  return (
+    <View className={`overflow-hidden bg-inset ${className}`}>
+      <View accessible role="img" aria-label={label} className="flex-1">
+        <MapCanvas key={recentred} {...canvas} />
+      </View>
+      <IconButton
+        label={t('map.recentre')}
+        icon={LocateFixed}
+        color="info"
+        onPress={() => setRecentred(recentred + 1)}
+        className="absolute right-2 top-2 border border-line bg-card"
+      />
+    </View>
+  );
+}

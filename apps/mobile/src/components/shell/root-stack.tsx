@@ -1,0 +1,54 @@
+import { Redirect, Stack } from 'expo-router';
+import { type ReactNode } from 'react';
+
+import { LoadingView } from '@/components/common/state-views';
+import { useCallsStore } from '@/stores/calls/store';
+import { useSessionStore } from '@/stores/session/store';
+
+/** The routes that exist in each phase of the app; the first is where the phase begins. */
+const ROUTES = {
+  alarm: ['alarm'],
+  signed_out: ['sign-in'],
+  registering: ['setup/registration'],
+  setting_up: ['setup/addresses', 'setup/address', 'setup/availability', 'setup/permissions'],
+  signed_in: [
+    'home',
+    'call/[id]',
+    'more/profile',
+    'more/addresses',
+    'more/address',
+    'more/availability',
+    'more/permissions',
+    'more/faq',
+  ],
+} as const;
+
+function usePhase(): keyof typeof ROUTES | 'restoring' {
+  const status = useSessionStore((state) => state.status);
+  return useCallsStore((state) => state.alarm !== null) ? 'alarm' : status;
+}
+
+/**
+ * Navigation follows from state, so an alarm opens from a cold start as it does from a push. An alarm shows over the
+ * lock screen, and for that time the other routes are gone: no back gesture or link can reach them.
+ */
+export function RootStack(): ReactNode {
+  const phase = usePhase();
+  if (phase === 'restoring') return <LoadingView />;
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: phase === 'alarm' ? 'none' : 'default' }}>
+      {Object.entries(ROUTES).map(([owner, names]) => (
+        <Stack.Protected key={owner} guard={owner === phase}>
+          {names.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+      ))}
+    </Stack>
+  );
+}
+
+export function StartRedirect(): ReactNode {
+  const phase = usePhase();
+  return phase === 'restoring' ? null : <Redirect href={`/${ROUTES[phase][0]}`} />;
+}

@@ -1,0 +1,39 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import { type ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorToken, usePalette } from '@/lib/theme';
+
+const VARIANTS = {
+  figure: 'font-inter-bold text-[40px] leading-[48px] tracking-tight text-ink',
+  title: 'font-inter-bold text-[28px] leading-[34px] tracking-tight text-ink',
+  subtitle: 'font-inter-bold text-[22px] leading-[28px] text-ink',
+  heading: 'font-inter-semibold text-lg leading-6 text-ink',
+  strong: 'font-inter-semibold text-base text-ink',
+  body: 'font-inter text-base text-body',
+  label: 'font-inter-semibold text-sm text-ink',
+  secondary: 'font-inter text-sm text-muted',
+  meta: 'font-inter-medium text-xs text-muted',
+};
+
+const textStyle = tva({ variants: { variant: VARIANTS } });
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  color?: ColorToken;
+}
+
+export function Text({ variant = 'body', color, className, style, ...props }: TextProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <NativeText
+      className={textStyle({ variant, class: className })}
+      style={[color && { color: palette[color] }, style]}
+      {...props}
+    />
+  );
+}
+
+export function Heading({ variant = 'heading', ...props }: TextProps): ReactNode {
+  return <Text role="heading" variant={variant} {...props} />;
+}
