@@ -8,6 +8,15 @@ interface ImportedRow {
   seq: number;
 }
 
+/** Some gazetteer points, all within `radiusM` of their anchor: the one of them at x, y, z. */
+interface Ball {
+  tile: number;
+  x: number;
+  y: number;
+  z: number;
+  radiusM: number;
+}
+
 /** Filled by `cpr-alert import`. A row counts only while a source points at its import, and never changes. */
 export interface ImportedTables {
   imports: {
@@ -28,16 +37,10 @@ export interface ImportedTables {
     lat: number;
     lng: number;
   };
-  /** Neighbouring points of one place, all within `radiusM` of the one at x, y, z. */
-  gazetteerPatches: ImportedRow & {
-    placeKey: string;
-    region: string;
-    x: number;
-    y: number;
-    z: number;
-    radiusM: number;
-    points: Buffer;
-  };
+  /** Neighbouring points of one place. */
+  gazetteerPatches: ImportedRow & Ball & { placeKey: string; region: string; points: Buffer };
+  /** Each holds the patches with its `tile`. */
+  gazetteerTiles: ImportedRow & Ball;
   aeds: ImportedRow &
     Omit<Aed, 'open247'> & {
       /** When a volunteer may be sent to it; see `Schedule`. */

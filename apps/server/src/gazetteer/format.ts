@@ -8,6 +8,9 @@ import { type GazetteerRow } from './load';
 const LONGEST_NAME = 200;
 const LONGEST_CODE = 40;
 
+/** Some Dutch lists write "Middelburg (Z.)", which would split one region in two. Only Bergen has a namesake. */
+const PROVINCE_MARK = /(?<!^Bergen) \([A-Z]{1,2}\.\)$/;
+
 const COLUMNS = {
   ...POSITION_COLUMNS,
   postcode: ['postcode', 'postalcode', 'zip', 'zipcode', 'plz', 'postleitzahl', 'pc6', 'addrpostcode'],
@@ -42,11 +45,13 @@ export const GAZETTEER_FORMAT: Format<keyof typeof COLUMNS, GazetteerRow> = {
     const houseNumber = cells.number && `${cells.number} ${cells.letter} ${cells.addition}`;
     if (cells.number && !/\d/.test(cells.number))
       throw new BadRow(`its house number ${quoted(cells.number)} has no digits`);
+    const { lat, lng } = positionIn(cells);
     return {
-      ...positionIn(cells),
+      lat,
+      lng,
       postcode,
       place: textIn(cells.place, 'place', LONGEST_NAME),
-      municipality: textIn(cells.municipality, 'municipality', LONGEST_NAME),
+      municipality: textIn(cells.municipality, 'municipality', LONGEST_NAME).replace(PROVINCE_MARK, ''),
       street: textIn(cells.street, 'street', LONGEST_NAME),
       houseNumber: textIn(houseNumber, 'house number', LONGEST_CODE),
     };

@@ -4,7 +4,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import { type Db, type Tables } from '@/db/schema';
 import { HttpError } from '@/http/errors';
 import { publishedIds } from '@/imports/sources';
-import { nameKey, wordsOf } from '@/imports/words';
+import { nameKey } from '@/imports/words';
 
 import { houseIn, NO_HOUSE, postcodeKey, streetIn } from './address-keys';
 import { middleOf } from './patches';
@@ -23,8 +23,8 @@ type Rows = SelectQueryBuilder<Tables, 'gazetteer', object>;
 
 /** Namesakes carry their province, as in "Hengelo (Gld)" or "Bergen L", which nobody who lives there types. */
 function isCalled(place: string, city: string): boolean {
-  const bare = wordsOf(place.replace(/ (\(.*\)|\p{Lu}\p{L}?)$/u, '')).join('');
-  return [nameKey(place), bare].includes(nameKey(city));
+  const bare = place.replace(/ (\(.*\)|\p{Lu}\p{L}{0,2})$/u, '');
+  return [place, bare].map(nameKey).includes(nameKey(city));
 }
 
 /** One postcode can serve several villages, or two countries. */

@@ -39,6 +39,7 @@ export function loadGazetteer(db: Db, source: string, rows: Rows<GazetteerRow>):
       count += 1;
     }
     for (const patch of patcher.drain()) await stage.add('gazetteerPatches', patch);
+    for (const tile of patcher.tiles()) await stage.add('gazetteerTiles', tile);
     return count;
   });
 }

@@ -4,8 +4,7 @@ import { type Staged } from '@/imports/staging';
 import { nameKey } from '@/imports/words';
 
 const CELL_DEGREES = 0.03;
-/** No patch is wider than its cell's diagonal at the equator. */
-export const WIDEST_PATCH_M = 4800;
+const TILE_DEGREES = 0.3;
 const POINTS_PER_PATCH = 500;
 /** Bounds an import's memory, whatever the order of its file. */
 const MOST_POINTS_HELD = 500_000;
@@ -14,6 +13,10 @@ const UNITS_PER_DEGREE = 1e7;
 const BYTES_PER_POINT = 8;
 
 type Patch = Staged<'gazetteerPatches'>;
+
+interface Disc extends Position {
+  readonly radiusM?: number;
+}
 
 interface OpenPatch {
   readonly place: string;
@@ -44,18 +47,20 @@ export function middleOf<Point extends Position>(points: readonly Point[]): Poin
   return points.reduce((best, point) => (distanceM(point, centre) < distanceM(best, centre) ? point : best));
 }
 
-function close({ place, region, units }: OpenPatch): Patch {
-  const packed = Buffer.alloc(4 * units.length);
-  units.forEach((value, index) => packed.writeInt32LE(value, 4 * index));
-  const points = pointsOf(packed);
-  const anchor = middleOf(points);
-  const radiusM = Math.max(...points.map((point) => distanceM(point, anchor)));
-  return { placeKey: nameKey(place), region, ...inSpace(anchor), radiusM, points: packed };
+function enclose(discs: readonly Disc[]): Required<Disc> {
+  const { lat, lng } = middleOf(discs);
+  const reach = (disc: Disc): number => distanceM(disc, { lat, lng }) + (disc.radiusM ?? 0);
+  return { lat, lng, radiusM: discs.reduce((widest, disc) => Math.max(widest, reach(disc)), 0) };
 }
 
-/** Groups a stream of points into patches, so that a search by position reads a few rows and not a city's worth. */
+function tileOf({ lat, lng }: Position): number {
+  return Math.floor((lat + 90) / TILE_DEGREES) * 10_000 + Math.floor((lng + 180) / TILE_DEGREES);
+}
+
+/** Groups a stream of points into patches and those into tiles: a two-level tree that any database can search. */
 export class Patcher {
   readonly #open = new Map<string, OpenPatch>();
+  readonly #discsByTile = new Map<number, Disc[]>();
   #pointsHeld = 0;
 
   /** Yields the patches that this point completes. */
@@ -69,14 +74,32 @@ export class Patcher {
     if (patch.units.length === 2 * POINTS_PER_PATCH) {
       this.#open.delete(key);
       this.#pointsHeld -= POINTS_PER_PATCH;
-      yield close(patch);
+      yield this.#close(patch);
     }
     if (this.#pointsHeld >= MOST_POINTS_HELD || this.#open.size >= MOST_PATCHES_HELD) yield* this.drain();
   }
 
   *drain(): Generator<Patch> {
-    for (const patch of this.#open.values()) yield close(patch);
+    for (const patch of this.#open.values()) yield this.#close(patch);
     this.#open.clear();
     this.#pointsHeld = 0;
+  }
+
+  /** Complete once the patches are drained. */
+  *tiles(): Generator<Staged<'gazetteerTiles'>> {
+    for (const [tile, discs] of this.#discsByTile) {
+      const disc = enclose(discs);
+      yield { tile, ...inSpace(disc), radiusM: disc.radiusM };
+    }
+  }
+
+  #close({ place, region, units }: OpenPatch): Patch {
+    const points = Buffer.alloc(4 * units.length);
+    units.forEach((value, index) => points.writeInt32LE(value, 4 * index));
+    const disc = enclose(pointsOf(points));
+    const tile = tileOf(disc);
+    const discs = this.#discsByTile.get(tile) ?? [];
+    if (discs.push(disc) === 1) this.#discsByTile.set(tile, discs);
+    return { tile, ...inSpace(disc), radiusM: disc.radiusM, placeKey: nameKey(place), region, points };
   }
 }

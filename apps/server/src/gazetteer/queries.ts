@@ -1,14 +1,11 @@
-import { distanceM, EARTH_RADIUS_M, type Position } from '@cpr-alert/core';
-import { sql } from 'kysely';
+import { distanceM, type Position } from '@cpr-alert/core';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 
-import { type Db } from '@/db/schema';
+import { type Db, type Tables } from '@/db/schema';
 import { publishedIds } from '@/imports/sources';
 
-import { inSpace, pointsOf, WIDEST_PATCH_M } from './patches';
+import { inSpace, pointsOf } from './patches';
 
-const WHOLE_EARTH_M = 2 * EARTH_RADIUS_M + 1;
-/** A search reads a band of latitude, so it starts narrow. */
-const REACHES_M = [3000, 20_000, WHOLE_EARTH_M];
 const ROUNDING_SLACK_M = 0.001;
 
 interface Nearest {
@@ -16,35 +13,44 @@ interface Nearest {
   readonly distanceM: number;
 }
 
-type Scope = { readonly reachM: number } | { readonly placeKey: string };
+type Patches = SelectQueryBuilder<Tables, 'gazetteerPatches', object>;
+type Tiles = SelectQueryBuilder<Tables, 'gazetteerTiles', object>;
 
-/** The nearest anchor is itself a point, so only a patch whose edge is as near as that can hold the nearest one. */
-async function nearestPoint(db: Db, position: Position, scope: Scope): Promise<Nearest | undefined> {
+/** Along the chord, which is never longer than the way over the ground and ranks points the same. */
+function toAnchor(position: Position): RawBuilder<number> {
   const { x, y, z } = inSpace(position);
-  const toAnchor = sql<number>`sqrt((x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}))`;
-  const toEdge = sql<number>`${toAnchor} - ${sql.ref('radiusM')} - ${ROUNDING_SLACK_M}`;
+  return sql`sqrt((x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}))`;
+}
 
-  const published = db.selectFrom('gazetteerPatches').where('importId', 'in', publishedIds(db, 'gazetteer'));
-  const reachM = 'reachM' in scope ? scope.reachM : WHOLE_EARTH_M;
-  const inScope =
-    'placeKey' in scope
-      ? published.where('placeKey', '=', scope.placeKey)
-      : published.where((eb) => eb.between('z', z - reachM - WIDEST_PATCH_M, z + reachM + WIDEST_PATCH_M));
-  const nearestAnchor = inScope.select(sql<number>`min(${toAnchor})`.as('metres')).where(toAnchor, '<=', reachM);
-  const patches = await inScope
-    .select(['region', 'points', toEdge.as('toEdgeM')])
-    .where(toEdge, '<=', nearestAnchor)
+function toEdge(position: Position): RawBuilder<number> {
+  return sql`${toAnchor(position)} - ${sql.ref('radiusM')} - ${ROUNDING_SLACK_M}`;
+}
+
+/** An anchor is itself a point, so the nearest point is in a ball whose edge is as near as the nearest anchor. */
+function mayHoldNearest(balls: Patches | Tiles, position: Position): Expression<SqlBool> {
+  const nearestAnchor = (balls as Tiles).select(sql`min(${toAnchor(position)})`.as('metres'));
+  return sql`${toEdge(position)} <= ${nearestAnchor}`;
+}
+
+async function nearestPoint(patches: Patches, position: Position): Promise<Nearest | undefined> {
+  const contenders = await patches
+    .select(['region', 'points', toEdge(position).as('toEdgeM')])
+    .where(mayHoldNearest(patches, position))
     .orderBy('toEdgeM')
     .orderBy('region')
     .execute();
 
   let nearest: Nearest | undefined;
-  for (const { region, points, toEdgeM } of patches) {
+  for (const { region, points, toEdgeM } of contenders) {
     if (nearest && toEdgeM > nearest.distanceM) break;
     const metres = Math.min(...pointsOf(points).map((point) => distanceM(position, point)));
     if (!nearest || metres < nearest.distanceM) nearest = { region, distanceM: metres };
   }
   return nearest;
+}
+
+function publishedPatches(db: Db): Patches {
+  return db.selectFrom('gazetteerPatches').where('importId', 'in', publishedIds(db, 'gazetteer'));
 }
 
 export async function hasGazetteer(db: Db): Promise<boolean> {
@@ -53,14 +59,12 @@ export async function hasGazetteer(db: Db): Promise<boolean> {
 
 /** The region of the nearest gazetteer point, however far that is. */
 export async function regionAt(db: Db, position: Position): Promise<string | null> {
-  for (const reachM of REACHES_M) {
-    const nearest = await nearestPoint(db, position, { reachM });
-    if (nearest) return nearest.region;
-  }
-  return null;
+  const tiles = db.selectFrom('gazetteerTiles').where('importId', 'in', publishedIds(db, 'gazetteer'));
+  const near = tiles.select('tile').where(mayHoldNearest(tiles, position));
+  return (await nearestPoint(publishedPatches(db).where('tile', 'in', near), position))?.region ?? null;
 }
 
 /** To the nearest point of any place of that name; undefined if the gazetteer has none. */
 export async function distanceToPlaceM(db: Db, position: Position, placeKey: string): Promise<number | undefined> {
-  return (await nearestPoint(db, position, { placeKey }))?.distanceM;
+  return (await nearestPoint(publishedPatches(db).where('placeKey', '=', placeKey), position))?.distanceM;
 }

@@ -19,6 +19,7 @@ const NO_LEASE = 0;
 const ROW_TABLES = [
   ['gazetteer', 'postcode'],
   ['gazetteerPatches', 'seq'],
+  ['gazetteerTiles', 'seq'],
   ['aeds', 'seq'],
   ['faq', 'seq'],
 ] as const;
@@ -87,7 +88,7 @@ export class Stage {
     );
     try {
       const result = await fill(stage);
-      await stage.#flush();
+      for (const [table] of ROW_TABLES) await stage.#flush(table);
       await stage.#publish(kind, name);
       return result;
     } finally {
@@ -102,17 +103,17 @@ export class Stage {
     const rows = this.#waiting.get(table) ?? [];
     if (rows.length === 0) this.#waiting.set(table, rows);
     rows.push({ importId: this.#id, seq: this.#count++, ...row } as InsertObject<Tables, RowTable>);
-    if (this.#count % ROWS_PER_STEP === 0) await this.#flush();
+    if (rows.length === ROWS_PER_STEP) await this.#flush(table);
   }
 
-  async #flush(): Promise<void> {
+  async #flush(table: RowTable): Promise<void> {
+    const rows = this.#waiting.get(table);
+    if (!rows) return;
+    this.#waiting.delete(table);
     await step(this.db, async (on) => {
       await this.#setLease(on, Date.now() + LEASE_MS);
-      for (const [table, rows] of this.#waiting) {
-        for (const chunk of chunks(rows)) await on.insertInto(table).values(chunk).execute();
-      }
+      for (const chunk of chunks(rows)) await on.insertInto(table).values(chunk).execute();
     });
-    this.#waiting.clear();
   }
 
   async #publish(kind: ImportKind, name: string): Promise<void> {

@@ -7,6 +7,15 @@ function importedColumns(table: CreateTableBuilder<string>): CreateTableBuilder<
   return table.addColumn('importId', 'integer', required).addColumn('seq', 'integer', required);
 }
 
+function ballColumns(table: CreateTableBuilder<string, string>): CreateTableBuilder<string, string> {
+  return table
+    .addColumn('tile', 'integer', required)
+    .addColumn('x', 'double precision', required)
+    .addColumn('y', 'double precision', required)
+    .addColumn('z', 'double precision', required)
+    .addColumn('radiusM', 'double precision', required);
+}
+
 export async function createImportedTables({ schema }: Kysely<unknown>, dialect: StoreDialect): Promise<void> {
   await schema
     .createTable('imports')
@@ -43,22 +52,27 @@ export async function createImportedTables({ schema }: Kysely<unknown>, dialect:
     .$call(importedColumns)
     .addColumn('placeKey', 'text', required)
     .addColumn('region', 'text', required)
-    .addColumn('x', 'double precision', required)
-    .addColumn('y', 'double precision', required)
-    .addColumn('z', 'double precision', required)
-    .addColumn('radiusM', 'double precision', required)
+    .$call(ballColumns)
     .addColumn('points', dialect.bytesType, required)
     .addPrimaryKeyConstraint('gazetteerPatchesKey', ['importId', 'seq'])
     .execute();
   await schema
-    .createIndex('gazetteerPatchesByPosition')
+    .createIndex('gazetteerPatchesByTile')
     .on('gazetteerPatches')
-    .columns(['importId', 'z', 'x', 'y', 'radiusM'])
+    .columns(['importId', 'tile', 'x', 'y', 'z', 'radiusM'])
     .execute();
   await schema
     .createIndex('gazetteerPatchesByPlace')
     .on('gazetteerPatches')
     .columns(['importId', 'placeKey'])
+    .execute();
+
+  await schema
+    .createTable('gazetteerTiles')
+    .$call(importedColumns)
+    .$call(ballColumns)
+    .addPrimaryKeyConstraint('gazetteerTilesKey', ['importId', 'seq'])
+    .$call(dialect.clustered)
     .execute();
 
   await schema
