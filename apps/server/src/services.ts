@@ -6,6 +6,7 @@ import { type Database } from '@/db/database';
 import { type Signer } from '@/db/secrets';
 import { type Store } from '@/db/store';
 import { type Notifier } from '@/notify/notifier';
+import { type LongPolls } from '@/push/long-polls';
 import { type Roster } from '@/roster/roster';
 import { type Settings } from '@/settings';
 
@@ -17,6 +18,7 @@ export interface Services extends Database {
   readonly store: Store;
   readonly roster: Roster;
   readonly aeds: AedCatalog;
+  readonly longPolls: LongPolls;
   readonly notifier: Notifier;
   readonly sign: Signer;
   /** Without a trailing slash. */

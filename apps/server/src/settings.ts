@@ -1,7 +1,6 @@
 import { BlockList, isIP } from 'node:net';
 
-import { isSupportedCountry } from 'libphonenumber-js';
-import { type CountryCode } from 'libphonenumber-js';
+import { type CountryCode, isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 
 import { UserError } from '@/user-error';
@@ -62,6 +61,7 @@ const settingsSchema = z.object({
     .pipe(z.custom<CountryCode>((code) => isSupportedCountry(String(code)), 'must be a country code, such as NL'))
     .default('NL')
     .describe('country of phone numbers typed without a prefix'),
+  notifier: z.string().optional().describe('module whose default export sends push, SMS and voice; else the stand-in'),
   trustProxy: z
     .string()
     .default('loopback')
@@ -90,7 +90,10 @@ export function parseSettings(raw: Partial<Record<SettingName, unknown>>): Setti
 }
 
 /** Refuses the combinations under which a server would be unsafe or would send dead links. */
-export function assertServable({ host, publicUrl, testEndpoints }: Settings): void {
+export function assertServable({ host, publicUrl, testEndpoints, databaseUrl, dispatchKey }: Settings): void {
+  if (databaseUrl && !dispatchKey) {
+    throw new UserError('CPR_DISPATCH_KEY is required with CPR_DATABASE_URL, so that every node takes the same key.');
+  }
   if (isLoopback(host)) return;
   if (testEndpoints) {
     throw new UserError(`CPR_TEST_ENDPOINTS exposes sign-in codes, so it is refused on ${host}. Use a loopback host.`);

@@ -13,6 +13,7 @@ export const SERVER_SETTINGS: SettingName[] = [
   'publicUrl',
   'timeZone',
   'country',
+  'notifier',
   'trustProxy',
   'logLevel',
   'testEndpoints',

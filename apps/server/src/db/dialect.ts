@@ -1,4 +1,6 @@
-import { type CreateTableBuilder, type Dialect, type Kysely } from 'kysely';
+import { type CreateTableBuilder, type Dialect } from 'kysely';
+
+import { type Db } from './schema';
 
 /** Everything in which SQLite and PostgreSQL differ. Queries and migrations are written once against this. */
 export interface StoreDialect {
@@ -9,11 +11,11 @@ export interface StoreDialect {
     table: CreateTableBuilder<Table, Column>
   ): CreateTableBuilder<Table, Column>;
   /** Tells the other nodes, on commit, that there are new messages. */
-  announce<Tables>(transaction: Kysely<Tables>): Promise<void>;
+  announce(transaction: Db): Promise<void>;
   /** Hears other nodes' announcements until the returned function is called. */
   listen(onAnnouncement: () => void): () => Promise<void>;
   /** Removes deleted rows' bytes from the files that we own. */
-  scrub<Tables>(db: Kysely<Tables>): Promise<void>;
+  scrub(db: Db): Promise<void>;
 }
 
 const storeFailures = new WeakSet<object>();

@@ -91,3 +91,13 @@ export function sqliteDialect(file: string): StoreDialect {
     },
   };
 }
+
+/** Copies one consistent state of a database into an empty file, without holding up its writers. */
+export function copySqlite(source: string, target: string): void {
+  const connection = new Sqlite(source, { readonly: true });
+  try {
+    connection.prepare('vacuum into ?').run(target);
+  } finally {
+    connection.close();
+  }
+}

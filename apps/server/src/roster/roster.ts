@@ -43,7 +43,7 @@ export class Roster {
 
   async catchUp(db: Db): Promise<void> {
     this.#changesQuery ??= db.selectFrom('roster').selectAll().where('revision', '>', 0).compile();
-    const { rows } = await db.executeQuery({ ...this.#changesQuery, parameters: [this.#revision] });
+    const { rows } = await db.executeQuery<Row>({ ...this.#changesQuery, parameters: [this.#revision] });
 
     // Another catch-up may have overtaken this one, and its rows are the newer.
     const known = this.#revision;

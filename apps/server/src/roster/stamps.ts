@@ -2,6 +2,7 @@ import { type AvailabilityBlock, type Fix, standingOf } from '@cpr-alert/core';
 
 import { chunks } from '@/db/chunks';
 import { type Write } from '@/db/store';
+import { takeIncoming } from '@/db/upsert';
 
 import { encodeFacts } from './facts';
 
@@ -45,27 +46,14 @@ export async function stampVolunteer({ db, revision }: Write, volunteerId: strin
 
 /** Stores fixes by volunteer id. They must be on the roster: the insert is only a way to update many rows at once. */
 export async function stampFixes({ db, revision }: Write, fixes: ReadonlyMap<string, Fix>): Promise<void> {
-  for (const chunk of chunks([...fixes])) {
+  const rows = [...fixes].map(([volunteerId, fix]) => {
+    return { volunteerId, revision, factsRevision: revision, fixLat: fix.lat, fixLng: fix.lng, fixAt: fix.at };
+  });
+  for (const chunk of chunks(rows)) {
     await db
       .insertInto('roster')
-      .values(
-        chunk.map(([volunteerId, { lat, lng, at }]) => ({
-          volunteerId,
-          revision,
-          factsRevision: revision,
-          fixLat: lat,
-          fixLng: lng,
-          fixAt: at,
-        }))
-      )
-      .onConflict((conflict) =>
-        conflict.column('volunteerId').doUpdateSet(({ ref }) => ({
-          revision: ref('excluded.revision'),
-          fixLat: ref('excluded.fixLat'),
-          fixLng: ref('excluded.fixLng'),
-          fixAt: ref('excluded.fixAt'),
-        }))
-      )
+      .values(chunk)
+      .onConflict((conflict) => conflict.column('volunteerId').doUpdateSet(takeIncoming({ revision, ...NO_FIX })))
       .execute();
   }
 }

@@ -60,6 +60,12 @@ export async function createAlarmTables({ schema }: Kysely<unknown>, dialect: St
     .execute();
   await schema.createIndex('recipientsByVolunteer').on('recipients').column('volunteerId').execute();
   await schema
+    .createIndex('engagedByAlarm')
+    .on('recipients')
+    .columns(['alarmId', 'engaged'])
+    .where('engaged', '=', 1)
+    .execute();
+  await schema
     .createIndex('oneAcceptedAlarmPerVolunteer')
     .unique()
     .on('recipients')

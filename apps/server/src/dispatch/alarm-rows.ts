@@ -1,0 +1,102 @@
+import {
+  type Aed,
+  type Alarm,
+  isEngaged,
+  type LeftOut,
+  nearestFirst,
+  nextDeadline,
+  type Recipient,
+} from '@cpr-alert/core';
+
+import { chunks } from '@/db/chunks';
+import { type Db, type Tables, toFlag } from '@/db/schema';
+import { takeIncoming } from '@/db/upsert';
+import { HttpError } from '@/http/errors';
+
+/** An alarm with what the rules have no need to know. */
+export interface AlarmRecord {
+  readonly alarm: Alarm;
+  readonly incidentId: string;
+  readonly victimAddressText: string;
+  /** The AEDs that recipients were asked to fetch. */
+  readonly aeds: readonly Aed[];
+}
+
+type AlarmRow = Tables['alarms'];
+type RecipientRow = Tables['recipients'];
+
+export function unknownAlarm(): HttpError {
+  return new HttpError(404, 'unknown_alarm', 'There is no such alarm.');
+}
+
+function toRecipient(row: RecipientRow): Recipient {
+  return { ...row, pushed: row.pushed === 1, texted: row.texted === 1 };
+}
+
+function toRecipientRow(alarm: Alarm, recipient: Recipient): RecipientRow {
+  return {
+    ...recipient,
+    alarmId: alarm.id,
+    pushed: toFlag(recipient.pushed),
+    texted: toFlag(recipient.texted),
+    engaged: toFlag(isEngaged(alarm, recipient)),
+  };
+}
+
+export function toRecord(row: AlarmRow, recipients: readonly RecipientRow[]): AlarmRecord {
+  const { id, createdAt, requiredCpr, requiredAed, state, closeReason, round } = row;
+  const alarm: Alarm = {
+    id,
+    createdAt,
+    victim: { lat: row.victimLat, lng: row.victimLng },
+    requiredCpr,
+    requiredAed,
+    state,
+    closeReason,
+    round,
+    leftOut: JSON.parse(row.leftOut) as LeftOut,
+    recipients: recipients.map(toRecipient).sort(nearestFirst),
+  };
+  return {
+    alarm,
+    incidentId: row.incidentId,
+    victimAddressText: row.victimAddressText,
+    aeds: JSON.parse(row.aeds) as Aed[],
+  };
+}
+
+export async function loadAlarm(db: Db, id: string): Promise<AlarmRecord> {
+  const row = await db.selectFrom('alarms').selectAll().where('id', '=', id).executeTakeFirstOrThrow(unknownAlarm);
+  return toRecord(row, await db.selectFrom('recipients').selectAll().where('alarmId', '=', id).execute());
+}
+
+export async function writeAlarm(db: Db, { alarm, incidentId, victimAddressText, aeds }: AlarmRecord): Promise<void> {
+  const { id, createdAt, victim, requiredCpr, requiredAed, state, closeReason, round } = alarm;
+  const arrivals = alarm.recipients.flatMap(({ arrivedAt }) => arrivedAt ?? []);
+  const changing = {
+    state,
+    closeReason,
+    round,
+    leftOut: JSON.stringify(alarm.leftOut),
+    aeds: JSON.stringify(state === 'closed' ? [] : aeds),
+    dueAt: nextDeadline(alarm),
+    firstArrivalAt: arrivals.length > 0 ? Math.min(...arrivals) : null,
+  };
+  const fixed = { id, incidentId, createdAt, victimLat: victim.lat, victimLng: victim.lng, victimAddressText };
+  await db
+    .insertInto('alarms')
+    .values({ ...fixed, requiredCpr, requiredAed, ...changing })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(takeIncoming(changing)))
+    .execute();
+}
+
+export async function writeRecipients(db: Db, alarm: Alarm, recipients: readonly Recipient[]): Promise<void> {
+  const key = ['alarmId', 'volunteerId'] as const;
+  for (const rows of chunks(recipients.map((recipient) => toRecipientRow(alarm, recipient)))) {
+    await db
+      .insertInto('recipients')
+      .values(rows)
+      .onConflict((conflict) => conflict.columns(key).doUpdateSet(takeIncoming(rows[0], key)))
+      .execute();
+  }
+}

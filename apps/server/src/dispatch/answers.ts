@@ -1,0 +1,67 @@
+import { type AnswerAction, answerAlarm, type Call, recipientOf, releaseVolunteer } from '@cpr-alert/core';
+
+import { type Write } from '@/db/store';
+import { type Services } from '@/services';
+
+import { unknownAlarm } from './alarm-rows';
+import { toCall } from './calls';
+import { changeAlarm } from './changes';
+
+export interface Answer {
+  readonly alarmId: string;
+  readonly volunteerId: string;
+  readonly action: AnswerAction;
+}
+
+export interface AnswerOutcome {
+  readonly call: Call;
+  readonly refused: boolean;
+}
+
+async function pendingAlarmIds({ db }: Write, volunteerId: string): Promise<string[]> {
+  const offers = await db
+    .selectFrom('recipients')
+    .select('alarmId')
+    .where('volunteerId', '=', volunteerId)
+    .where('response', '=', 'none')
+    .execute();
+  return offers.map(({ alarmId }) => alarmId);
+}
+
+export async function applyAnswer(services: Services, write: Write, answer: Answer): Promise<AnswerOutcome> {
+  const { alarmId, volunteerId, action } = answer;
+  const { roster, moment } = write;
+  const busy = roster.get(volunteerId)?.busy ?? false;
+
+  let refused = false;
+  const record = await changeAlarm(services, write, alarmId, (alarm, lookAround) => {
+    const recipient = recipientOf(alarm, volunteerId);
+    if (!recipient) throw unknownAlarm();
+    const answered = answerAlarm(alarm, recipient, action, { now: moment.now, busy, lookAround });
+    refused = answered === null;
+    return answered ?? alarm;
+  });
+
+  const call = toCall(record, volunteerId, write);
+  // Repeating an old accept on a closed alarm succeeds too, and must cost them no new offer.
+  if (action === 'accept' && !refused && call.state !== 'closed') {
+    for (const otherId of await pendingAlarmIds(write, volunteerId)) {
+      await changeAlarm(services, write, otherId, (other) => releaseVolunteer(other, volunteerId));
+    }
+  }
+  return { call, refused };
+}
+
+/** Answers for a volunteer who is leaving for good, so that no alarm goes on counting on them. */
+export async function leaveAlarms(services: Services, write: Write, volunteerId: string): Promise<void> {
+  for (const alarmId of await pendingAlarmIds(write, volunteerId)) {
+    await applyAnswer(services, write, { alarmId, volunteerId, action: 'decline' });
+  }
+  const accepted = await write.db
+    .selectFrom('recipients')
+    .select('alarmId')
+    .where('volunteerId', '=', volunteerId)
+    .where('engaged', '=', 1)
+    .executeTakeFirst();
+  if (accepted) await applyAnswer(services, write, { alarmId: accepted.alarmId, volunteerId, action: 'withdraw' });
+}

@@ -1,0 +1,88 @@
+import {
+  advanceAlarm,
+  type Aed,
+  AED_REACH_M,
+  type Alarm,
+  ALARM_RADIUS_M,
+  isEngaged,
+  noticesBetween,
+  type Position,
+  type Surroundings,
+} from '@cpr-alert/core';
+
+import { type Write } from '@/db/store';
+import { enqueue } from '@/outbox/enqueue';
+import { stampVolunteer } from '@/roster/stamps';
+import { type Services } from '@/services';
+
+import { type AlarmRecord, loadAlarm, writeAlarm, writeRecipients } from './alarm-rows';
+import { composeMessages } from './messages';
+
+export function lookAround(
+  { aeds }: Services,
+  { roster, moment }: Write,
+  victim: Position
+): Surroundings & { openAeds: Aed[] } {
+  return {
+    ...roster.select(victim, moment),
+    openAeds: aeds.openNear(victim, ALARM_RADIUS_M + AED_REACH_M, moment.now),
+  };
+}
+
+function engagedIds(alarm: Alarm | null): string[] {
+  return (
+    alarm?.recipients.filter((recipient) => isEngaged(alarm, recipient)).map(({ volunteerId }) => volunteerId) ?? []
+  );
+}
+
+function offeredAeds({ alarm, aeds }: AlarmRecord): Aed[] {
+  const byId = new Map(aeds.map((aed) => [aed.id, aed]));
+  return [...new Set(alarm.recipients.map(({ aedId }) => aedId))].flatMap((id) => (id && byId.get(id)) || []);
+}
+
+/** Stores the step from `before` to `record.alarm`, with the messages and roster changes that follow from it. */
+export async function saveChange(
+  services: Services,
+  write: Write,
+  before: Alarm | null,
+  record: AlarmRecord
+): Promise<void> {
+  const { alarm } = record;
+  const wasEngaged = engagedIds(before);
+  const nowEngaged = engagedIds(alarm);
+  const busyChanged = new Set([
+    ...wasEngaged.filter((id) => !nowEngaged.includes(id)),
+    ...nowEngaged.filter((id) => !wasEngaged.includes(id)),
+  ]);
+  const untouched = new Set(before?.recipients);
+  const changed = alarm.recipients.filter(
+    (recipient) => !untouched.has(recipient) || busyChanged.has(recipient.volunteerId)
+  );
+
+  await writeAlarm(write.db, { ...record, aeds: offeredAeds(record) });
+  await writeRecipients(write.db, alarm, changed);
+  for (const volunteerId of busyChanged) await stampVolunteer(write, volunteerId);
+  await enqueue(write, composeMessages(services, write, alarm, noticesBetween(before, alarm, write.moment.now)));
+}
+
+type Transition = (alarm: Alarm, lookAround: () => Surroundings) => Alarm;
+
+/** The one way to change a stored alarm. Its deadlines are applied first, so no answer can slip in ahead of one. */
+export async function changeAlarm(
+  services: Services,
+  write: Write,
+  alarmId: string,
+  transition: Transition = (alarm) => alarm
+): Promise<AlarmRecord> {
+  const stored = await loadAlarm(write.db, alarmId);
+  const aeds = [...stored.aeds];
+  const alarm = transition(advanceAlarm(stored.alarm, write.moment.now), () => {
+    const surroundings = lookAround(services, write, stored.alarm.victim);
+    aeds.push(...surroundings.openAeds);
+    return surroundings;
+  });
+
+  const record = { ...stored, alarm, aeds };
+  await saveChange(services, write, stored.alarm, record);
+  return record;
+}

@@ -1,0 +1,81 @@
+import fastify, { type FastifyBaseLogger, LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import { aedRoutes } from '@/aeds/routes';
+import { guardWithDispatchKey, guardWithSession } from '@/auth/guards';
+import { signInRoutes } from '@/auth/routes';
+import { answerPageRoutes } from '@/dispatch/answer-page-routes';
+import { callRoutes } from '@/dispatch/call-routes';
+import { controlRoomRoutes } from '@/dispatch/control-room-routes';
+import { faqRoutes } from '@/faq/routes';
+import { locationRoutes } from '@/locations/routes';
+import { pushRoutes } from '@/push/routes';
+import { type Services } from '@/services';
+import { accountRoutes } from '@/volunteers/account-routes';
+import { addressRoutes } from '@/volunteers/address-routes';
+
+import { type Api } from './api';
+import { applyConventions } from './conventions';
+import { sendError } from './error-handler';
+import { healthRoutes } from './health';
+import { publishOpenApi } from './openapi';
+import { limitRate, SIGN_IN_LIMIT, VOLUNTEER_LIMIT } from './rate-limits';
+import { serveWebApp } from './web-app';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+export type Routes = (api: Api, services: Services) => void;
+
+const OPEN_ROUTES: Routes[] = [healthRoutes, answerPageRoutes];
+const VOLUNTEER_ROUTES: Routes[] = [
+  accountRoutes,
+  addressRoutes,
+  locationRoutes,
+  pushRoutes,
+  callRoutes,
+  aedRoutes,
+  faqRoutes,
+];
+
+/** A route is guarded by the scope that it is listed in, so none can forget its guard. */
+export async function buildApi(
+  services: Services,
+  dispatchKey: string,
+  moreControlRoomRoutes: Routes[] = []
+): Promise<Api> {
+  const { db, log, settings } = services;
+  const api: Api = fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    return503OnClosing: false,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+  api.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  applyConventions(api);
+  await publishOpenApi(api);
+  await serveWebApp(api);
+
+  for (const routes of OPEN_ROUTES) await api.register(async (scope: Api) => routes(scope, services));
+
+  await api.register(async (scope: Api) => {
+    if (!settings.testEndpoints) await limitRate(scope, SIGN_IN_LIMIT);
+    signInRoutes(scope, services);
+  });
+
+  await api.register(async (scope: Api) => {
+    guardWithSession(scope, db);
+    if (!settings.testEndpoints) await limitRate(scope, VOLUNTEER_LIMIT);
+    for (const routes of VOLUNTEER_ROUTES) routes(scope, services);
+  });
+
+  await api.register(async (scope: Api) => {
+    guardWithDispatchKey(scope, dispatchKey);
+    for (const routes of [controlRoomRoutes, ...moreControlRoomRoutes]) routes(scope, services);
+  });
+
+  return api;
+}

@@ -1,0 +1,50 @@
+import { type Db } from '@/db/schema';
+
+export interface Watch {
+  /** Resolves when there is a new push for the volunteer, the time is up, or the watch is ended. */
+  readonly done: Promise<void>;
+  end(): void;
+}
+
+/** The polls that this node is holding. It learns of new pushes from the table, so it hears those of every node. */
+export class LongPolls {
+  readonly #waiting = new Map<string, Set<() => void>>();
+  #lastSeenId = 0;
+
+  constructor(private readonly db: Db) {}
+
+  watch(volunteerId: string, waitMs: number): Watch {
+    const polls = this.#waiting.get(volunteerId) ?? new Set();
+    this.#waiting.set(volunteerId, polls);
+
+    let resolve = (): void => {};
+    const done = new Promise<void>((resolveDone) => (resolve = resolveDone));
+    const end = (): void => {
+      clearTimeout(timer);
+      if (polls.delete(end) && polls.size === 0) this.#waiting.delete(volunteerId);
+      resolve();
+    };
+    const timer = setTimeout(end, waitMs);
+    polls.add(end);
+    return { done, end };
+  }
+
+  /** Ids ascend with distance within an alarm, so the nearest volunteer is woken first. */
+  async wakeForNewPushes(): Promise<void> {
+    const pushes = await this.db
+      .selectFrom('pushes')
+      .select(['id', 'volunteerId'])
+      .where('id', '>', this.#lastSeenId)
+      .orderBy('id')
+      .execute();
+    for (const { id, volunteerId } of pushes) {
+      if (id <= this.#lastSeenId) continue;
+      this.#lastSeenId = id;
+      for (const end of this.#waiting.get(volunteerId) ?? []) end();
+    }
+  }
+
+  endAll(): void {
+    for (const polls of this.#waiting.values()) for (const end of polls) end();
+  }
+}
