@@ -1,0 +1,6 @@
+export * from './caller';
+export * from './command';
+export * from './server-process';
+export * from './stage';
+export * from './town';
+export * from './volunteer';
