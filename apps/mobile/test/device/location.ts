@@ -39,14 +39,11 @@ export const expoTaskManager = {
   defineTask: (name, task) => void device.process.tasks.set(name, task),
 };
 
+const { LocationAccuracy, LocationActivityType } = jest.requireActual('expo-location/src/Location.types');
+
 export const expoLocation = {
-  ...jest.requireActual('../../../../node_modules/expo-location/src/Location.types'),
-  get Accuracy() {
-    return this.LocationAccuracy;
-  },
-  get ActivityType() {
-    return this.LocationActivityType;
-  },
+  Accuracy: LocationAccuracy,
+  ActivityType: LocationActivityType,
   PermissionStatus: { UNDETERMINED: 'undetermined' },
 
   hasServicesEnabledAsync: async () => device.locationServicesOn,

@@ -22,9 +22,8 @@ function newRadio() {
     /** Every request that the app made, also those that did not get through. */
     log: [] as Exchange[],
     inFlight: new Set<Flight>(),
-    /** Awaited on the way out and on the way back. One that throws loses the request or the reply. */
-    onRequest: async (_exchange: Exchange): Promise<void> => undefined,
-    onReply: async (_exchange: Exchange): Promise<void> => undefined,
+    losses: new Set<{ part: 'request' | 'reply'; route: RegExp }>(),
+    holds: new Map<string, () => Promise<void>>(),
     syncServerClock: async (): Promise<void> => undefined,
   };
 }
@@ -46,6 +45,25 @@ export function requestsTo(route: string): Exchange[] {
   return radio.log.filter((exchange) => exchange.route === route);
 }
 
+/** Loses these requests, or only their replies, while the phone believes it is online. Returns the repair. */
+export function lose(part: 'request' | 'reply', route: RegExp): () => void {
+  const loss = { part, route };
+  radio.losses.add(loss);
+  return () => void radio.losses.delete(loss);
+}
+
+/** Keeps the next reply on this route from the app until it is released. */
+export function holdReply(route: string) {
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  const isHeld = new Promise<void>((resolve) => radio.holds.set(route, () => (resolve(), released)));
+  return { isHeld, release };
+}
+
+function isLost(part: 'request' | 'reply', { route }: Exchange): boolean {
+  return [...radio.losses].some((loss) => loss.part === part && loss.route.test(route));
+}
+
 /** The real axios over real HTTP, with the phone's connection between the app and the server. */
 export function loadAxios() {
   const axios = jest.requireActual('axios');
@@ -53,10 +71,9 @@ export function loadAxios() {
   const process = device.process;
   const networkError = (config) => new axios.AxiosError('Network Error', 'ERR_NETWORK', config);
 
-  async function send(config, exchange: Exchange, signal: AbortSignal) {
-    if (!device.isOnline) throw networkError(config);
+  async function send(config, exchange: Exchange, flight: Flight, signal: AbortSignal) {
+    if (!device.isOnline || isLost('request', exchange)) throw networkError(config);
     await radio.syncServerClock();
-    await radio.onRequest(exchange).catch(() => Promise.reject(networkError(config)));
     const response = await http({
       ...config,
       baseURL: radio.serverUrl,
@@ -66,7 +83,11 @@ export function loadAxios() {
       proxy: false,
     });
     exchange.reply = response.data ? JSON.parse(response.data) : undefined;
-    await radio.onReply(exchange).catch(() => Promise.reject(networkError(config)));
+    if (isLost('reply', exchange)) throw networkError(config);
+    const hold = radio.holds.get(exchange.route);
+    radio.holds.delete(exchange.route);
+    radio.inFlight.delete(flight);
+    await hold?.();
     return response;
   }
 
@@ -86,7 +107,7 @@ export function loadAxios() {
         config.signal?.removeEventListener('abort', flight.cut);
         if (device.process === process) finish(outcome);
       };
-      send(config, exchange, connection.signal).then(land(resolve), land(reject));
+      send(config, exchange, flight, connection.signal).then(land(resolve), land(reject));
     });
   }
 

@@ -46,8 +46,10 @@ export function needsTracking(duty: Duty, now: Instant): boolean {
 
 /** When to tell the volunteer that tracking has died, if no report follows the one made `now`. */
 export function reminderTime(duty: Duty, now: Instant): Instant | null {
-  const silentUntil = now + SILENCE_MS;
+  const start = nextAvailableAt(duty, now);
+  if (start === null) return null;
+  const silentUntil = start + SILENCE_MS;
   const next = nextAvailableAt(duty, silentUntil);
-  if (next === null) return null;
-  return next === silentUntil && nextAvailableAt(duty, now) === now ? silentUntil : next + SILENCE_MS;
+  // Silence after the end of a block is as it should be.
+  return next === null || next === silentUntil ? next : next + SILENCE_MS;
 }

@@ -126,8 +126,11 @@ export function withReply(ledger: Ledger, { callId, action }: QueuedAnswer, repl
   // After the reply to a withdrawal, an accept that never got through must not come back to life.
   const isDone = (answer: QueuedAnswer): boolean =>
     answer.callId === callId && (answer.action === action || action === 'withdraw');
+  // One who has stepped back needs no explanation if the server had already stopped counting on them.
+  const hasLeft = reply !== null && (action === 'decline' || action === 'withdraw');
   return {
     ...ledger,
+    marks: hasLeft ? { ...ledger.marks, [offerKey(reply)]: 'dismissed' } : ledger.marks,
     calls: ledger.calls.flatMap((call) => (call.id === callId ? (reply ?? []) : call)),
     answers: ledger.answers.filter((answer) => !isDone(answer)),
   };

@@ -49,7 +49,7 @@ export const useSessionStore = create<SessionState>(() => ({
   },
   finishSetup: () => enter('signed_in'),
   async signOut() {
-    await attempt('tell the server of the sign-out', postSignOut);
+    await postSignOut().catch(() => undefined);
     await endSession(null);
   },
   async deleteAccount() {
