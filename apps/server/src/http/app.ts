@@ -2,6 +2,7 @@ import fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { aedRoutes } from '@/aeds/routes';
+import { areaRoutes } from '@/area/routes';
 import { guardWithDispatchKey, guardWithSession } from '@/auth/guards';
 import { signInRoutes } from '@/auth/routes';
 import { answerPageRoutes } from '@/dispatch/answer-page-routes';
@@ -9,6 +10,8 @@ import { callRoutes } from '@/dispatch/call-routes';
 import { controlRoomRoutes } from '@/dispatch/control-room-routes';
 import { faqRoutes } from '@/faq/routes';
 import { locationRoutes } from '@/locations/routes';
+import { photoRoutes } from '@/passport/photo-routes';
+import { checkPageRoutes, passportRoutes } from '@/passport/routes';
 import { pushRoutes } from '@/push/routes';
 import { type Services } from '@/services';
 import { accountRoutes } from '@/volunteers/account-routes';
@@ -27,7 +30,7 @@ const REQUEST_TIMEOUT_MS = 60_000;
 
 export type Routes = (api: Api, services: Services) => void;
 
-const OPEN_ROUTES: Routes[] = [healthRoutes, answerPageRoutes];
+const OPEN_ROUTES: Routes[] = [healthRoutes, answerPageRoutes, checkPageRoutes];
 const VOLUNTEER_ROUTES: Routes[] = [
   accountRoutes,
   addressRoutes,
@@ -35,7 +38,10 @@ const VOLUNTEER_ROUTES: Routes[] = [
   pushRoutes,
   callRoutes,
   aedRoutes,
+  areaRoutes,
   faqRoutes,
+  passportRoutes,
+  photoRoutes,
 ];
 
 /** A route is guarded by the scope that it is listed in, so none can forget its guard. */
