@@ -6,7 +6,7 @@ import { toApiError } from './common/api-error';
 import { request } from './common/client';
 
 /** Under the 5 s between two tries of an answer. */
-const ANSWER_TIMEOUT_MS = 4500;
+export const ANSWER_TIMEOUT_MS = 4500;
 
 export async function getCalls(): Promise<Call[]> {
   const calls = await request(callSchema.array(), { url: '/alarms' });

@@ -83,11 +83,12 @@ export function loadAxios() {
       proxy: false,
     });
     exchange.reply = response.data ? JSON.parse(response.data) : undefined;
-    if (isLost('reply', exchange)) throw networkError(config);
+    const isReplyLost = isLost('reply', exchange);
     const hold = radio.holds.get(exchange.route);
     radio.holds.delete(exchange.route);
     radio.inFlight.delete(flight);
     await hold?.();
+    if (isReplyLost) throw networkError(config);
     return response;
   }
 

@@ -53,7 +53,7 @@ export function newProcess() {
   return {
     tasks: new Map<string, (body: { data: unknown; error: unknown }) => Promise<void>>(),
     appStateListeners: new Set<(state: string) => void>(),
-    networkListeners: new Set<(state: { isConnected: boolean }) => void>(),
+    networkListeners: new Set<(state: { isConnected: boolean; type: string }) => void>(),
     notificationHandler: null as ((event: unknown) => Promise<void>) | null,
   };
 }
@@ -72,7 +72,7 @@ export function setAppState(state: typeof device.appState): void {
   [...device.process.appStateListeners].forEach((listener) => listener(state));
 }
 
-export function setOnline(isOnline: boolean): void {
+export function setOnline(isOnline: boolean, type = 'wifi'): void {
   device.isOnline = isOnline;
-  [...device.process.networkListeners].forEach((listener) => listener({ isConnected: isOnline }));
+  [...device.process.networkListeners].forEach((listener) => listener({ isConnected: isOnline, type }));
 }

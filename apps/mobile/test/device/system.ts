@@ -16,7 +16,7 @@ export const netInfo = {
   addEventListener(listener) {
     const listeners = device.process.networkListeners;
     listeners.add(listener);
-    listener({ isConnected: device.isOnline });
+    listener({ isConnected: device.isOnline, type: 'wifi' });
     return () => listeners.delete(listener);
   },
 };

@@ -5,7 +5,6 @@ import { Platform } from 'react-native';
 
 import { within } from '@/lib/async';
 import { i18n } from '@/lib/i18n';
-import { attempt } from '@/lib/log';
 
 import { FIX_TIMEOUT_MS, type Locator, toFix } from './types';
 
@@ -78,7 +77,7 @@ export const locator: Locator = {
   },
 
   async currentFix() {
-    const position = await attempt('get a position', () => within(FIX_TIMEOUT_MS, askForPosition()));
+    const position = await within(FIX_TIMEOUT_MS, askForPosition()).catch(() => null);
     return position ? toFix(position) : null;
   },
 };

@@ -13,8 +13,9 @@ let watchId: number | null = null;
 /** A browser does not say how precise it is, and some forget a grant, so its last answer stands in for both. */
 let lastAnswer: 'precise' | 'coarse' | 'refused' | 'nothing' | null = null;
 
-function note(position: GeolocationPosition): ReportedFix {
-  const fix = toFix(position);
+/** With `maximumAge: 0` a browser vouches for the position as of now, even where it repeats an old timestamp. */
+function note({ coords }: GeolocationPosition): ReportedFix {
+  const fix = toFix({ coords, timestamp: Date.now() });
   lastAnswer = fix.accuracyM > WORST_ACCURACY_M ? 'coarse' : 'precise';
   return fix;
 }
@@ -31,22 +32,14 @@ function setWatching(isWatching: boolean): void {
     : null;
 }
 
-/**
- * A watch is silent while the browser lies still, so staying fresh takes a new request. With `maximumAge: 0` the
- * browser vouches for the position as of that request, even where it repeats an old timestamp.
- */
 function askForPosition(): Promise<ReportedFix | null> {
-  const askedAt = Date.now();
-  return new Promise((resolve) =>
-    navigator.geolocation.getCurrentPosition(
-      ({ coords, timestamp }) =>
-        resolve(note({ coords, timestamp: Math.max(timestamp, askedAt) } as GeolocationPosition)),
-      (error) => resolve(noteFailure(error)),
-      { ...OPTIONS, timeout: FIX_TIMEOUT_MS }
-    )
-  );
+  const options = { ...OPTIONS, timeout: FIX_TIMEOUT_MS };
+  return new Promise<GeolocationPosition>((resolve, reject) =>
+    navigator.geolocation.getCurrentPosition(resolve, reject, options)
+  ).then(note, noteFailure);
 }
 
+/** A watch is silent while the browser lies still, so staying fresh takes a new request. */
 const currentFix = inTurn(async () => {
   // Beside a running watch, Chromium holds the request back until the position changes.
   setWatching(false);

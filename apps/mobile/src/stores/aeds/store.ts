@@ -23,8 +23,9 @@ async function findOrigin(): Promise<AedOrigin | null> {
 export const useAedsStore = createCachedStore({
   key: 'aeds',
   schema: z.object({ origin: originSchema.nullable(), aeds: nearbyAedSchema.array() }),
-  async load() {
-    const origin = await findOrigin();
+  async load(previous) {
+    // In flight mode there may be no fix, and that must not empty the list.
+    const origin = (await findOrigin()) ?? (previous?.origin?.source === 'position' ? previous.origin : null);
     return { origin, aeds: origin ? await getAeds(origin) : [] };
   },
 });

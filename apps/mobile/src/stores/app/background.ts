@@ -28,7 +28,6 @@ notifications.onAction(async (id, action) => {
 attendToCalls();
 
 onConnectionChange((isOnline) => {
-  if (isOnline === useNetworkStore.getState().isOnline) return;
   useNetworkStore.setState({ isOnline });
   if (isOnline) void catchUp();
 });

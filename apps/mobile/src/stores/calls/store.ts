@@ -1,6 +1,6 @@
 import { type AnswerAction, type Call } from '@cpr-alert/core';
 
-import { getCalls, postAnswer } from '@/api/calls';
+import { ANSWER_TIMEOUT_MS, getCalls, postAnswer } from '@/api/calls';
 import { toApiError } from '@/api/common/api-error';
 import { coalesced } from '@/lib/async';
 import { serverNow } from '@/lib/clock';
@@ -115,14 +115,19 @@ export async function fetchCalls(): Promise<void> {
   if (useCallsStore.getState().error) useCallsStore.setState({ error: null });
 }
 
-/** Sends the queue in order, and stops at the first answer that does not get through. */
+/** Sends the queue in order, and holds it at an answer that does not get through. */
 export const sendAnswers = coalesced(async () => {
   for (;;) {
     const answer = settleCalls().answers.find(isWorthSending);
     if (!answer) return;
-    const reply = await postAnswer(answer.callId, answer.action).catch(() => undefined);
-    if (reply === undefined) return;
-    answersReplied += 1;
-    record((ledger) => withReply(ledger, answer, reply));
+    const sentAt = Date.now();
+    try {
+      const reply = await postAnswer(answer.callId, answer.action);
+      answersReplied += 1;
+      record((ledger) => withReply(ledger, answer, reply));
+    } catch {
+      // A try that timed out has done the waiting, which no timer does while Android is in the maps app.
+      if (answer.hasFailed || Date.now() - sentAt < ANSWER_TIMEOUT_MS) return;
+    }
   }
 });

@@ -19,7 +19,7 @@ export interface Cached<Data> {
 interface Source<Data, Actions> {
   key: string;
   schema: z.ZodType<Data>;
-  load: () => Promise<Data>;
+  load: (previous: Data | null) => Promise<Data>;
   /** `put` keeps what the server replied to a write. */
   actions?: (put: (data: Data) => void, current: () => Data | null) => Actions;
 }
@@ -51,7 +51,7 @@ export function createCachedStore<Data, Actions extends object = object>({
       const ticket = ++lastTicket;
       update({ isLoading: true });
       try {
-        const data = await load();
+        const data = await load(get().data);
         if (ticket > keptTicket) put(data, ticket);
       } catch (error) {
         if (ticket > keptTicket) update({ error: toApiError(error), isLoading: false });

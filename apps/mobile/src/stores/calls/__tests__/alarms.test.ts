@@ -2,7 +2,7 @@ import { addressAt, away, SCENE_ADDRESS } from '@cpr-alert/testing';
 
 import { pressNotificationButton } from '../../../../test/device/notifications';
 import { holdReply, lose, requestsTo } from '../../../../test/device/radio';
-import { device } from '../../../../test/device/state';
+import { device, setOnline } from '../../../../test/device/state';
 import { storedText } from '../../../../test/device/storage';
 import {
   goOffline,
@@ -169,6 +169,16 @@ describe('an offer', () => {
     await launch();
     expect(app.calls.alarm).toBeNull();
     expect(storedText()).not.toContain('Testplein');
+  });
+
+  it('is found after a move from Wi-Fi to mobile data has left the poll dead', async () => {
+    await enrol();
+    const deadPoll = holdReply('GET /push');
+    await world.server.raise();
+    await deadPoll.isHeld;
+    setOnline(true, 'cellular');
+    await settle();
+    expect(rings()).toHaveLength(1);
   });
 
   it('is found when the network returns', async () => {

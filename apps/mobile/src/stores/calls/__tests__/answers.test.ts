@@ -90,6 +90,19 @@ it('is retried while the volunteer is in the maps app, where Android stops timer
   expect((await onServer()).response).toBe('accepted');
 });
 
+it('is tried again straight after a timeout, which needs no timer', async () => {
+  await goTo('background');
+  const repair = lose('reply', /respond/);
+  const reply = holdReply(`POST /alarms/${alarm.id}/respond`);
+  app.calls.answer(alarm.id, 'accept');
+  await reply.isHeld;
+  repair();
+  jest.setSystemTime(Date.now() + 4500);
+  reply.release();
+  await settle();
+  expect(app.calls.alarm.delivery).toBe('delivered');
+});
+
 it('is known to be delivered if only its reply was lost', async () => {
   lose('reply', /respond/);
   await answer('accept');

@@ -23,6 +23,7 @@ it('opens the passport, FAQ, AEDs and Timeline after a cold start without networ
   await settle();
 
   await goOffline();
+  device.position = null;
   await wait(3600, 3600);
   await launch();
   await Promise.all([app.faq.refresh(), app.aeds.refresh()]);
