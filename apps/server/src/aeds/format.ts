@@ -1,8 +1,7 @@
-import { type CalendarDate, dateSchema } from '@cpr-alert/core';
-
+import { dateIn } from '@/imports/dates';
 import { MEGABYTE } from '@/imports/file-text';
 import { BadRow, type Cells, type Format } from '@/imports/format';
-import { POSITION_COLUMNS, positionIn, quoted, textIn } from '@/imports/values';
+import { codeIn, POSITION_COLUMNS, positionIn, quoted, textIn } from '@/imports/values';
 import { nameKey } from '@/imports/words';
 
 import { aedItems } from './json-items';
@@ -36,7 +35,8 @@ const COLUMNS = {
 type Field = keyof typeof COLUMNS;
 
 /** An OpenStreetMap id means the same AED in every file. Any other id does so only within its source. */
-function keyOf({ id, osmId, osmType }: Cells<Field>, source: string): string | undefined {
+function keyOf(cells: Cells<Field>, source: string): string | undefined {
+  const [id, osmId, osmType] = [codeIn(cells.id), codeIn(cells.osmId), cells.osmType.toLowerCase()];
   const typed = /^(n|w|r)(?:ode|ay|elation)?\/?(\d+)$/.exec(osmId || id);
   if (typed) return `${OSM_TYPES[typed[1] ?? '']}/${typed[2]}`;
   const isOsmType = Object.values(OSM_TYPES).includes(osmType);
@@ -56,22 +56,6 @@ function notesOf({ access, accessNotes, indoor }: Cells<Field>): string {
     accessOf(access)
   ];
   return [where, who, accessNotes].filter(Boolean).join(' ');
-}
-
-/** Year first, or day and month in the only order that is possible. Undefined where 01/02/2024 would be a guess. */
-function dateOf(text: string): CalendarDate | undefined {
-  const [, a = '', separator, b = '', c = ''] = /^(\d+)([-/.])(\d+)\2(\d+)(?:[ T]|$)/.exec(text) ?? [];
-  const dayFirst =
-    separator === '/'
-      ? [
-          [c, b, a],
-          [c, a, b],
-        ]
-      : [[c, b, a]];
-  const readings = (a.length === 4 ? [[a, b, c]] : dayFirst)
-    .map((parts) => parts.map((part) => part.padStart(2, '0')).join('-'))
-    .filter((date) => dateSchema.safeParse(date).success);
-  return new Set(readings).size === 1 ? readings[0] : undefined;
 }
 
 function toAedRow(cells: Cells<Field>, source: string): AedRow {
@@ -97,7 +81,7 @@ function toAedRow(cells: Cells<Field>, source: string): AedRow {
     ),
     access: accessOf(cells.access),
     isOutdoors: NO.includes(nameKey(indoor)) && !NO.includes(nameKey(cells.open247)),
-    lastCheckedAt: dateOf(cells.checked) ?? null,
+    lastCheckedAt: dateIn(cells.checked) ?? null,
   };
 }
 

@@ -8,8 +8,8 @@ function objectIn(value: unknown): Record<string, unknown> {
 
 /** `latitude` and the like among the properties lose to `lat` and `lon`, and so to the geometry. */
 function fromFeature({ id, geometry, properties }: Record<string, unknown>): object | string {
-  const { type, coordinates } = objectIn(geometry);
-  if (type !== 'Point' || !Array.isArray(coordinates)) return 'its geometry is not a point';
+  const { coordinates } = objectIn(geometry);
+  if (!Array.isArray(coordinates) || coordinates.some(Array.isArray)) return 'its geometry is not a point';
   const [lon, lat] = coordinates as unknown[];
   const tags = objectIn(properties);
   return { id, ...tags, ...objectIn(tags.tags), lat, lon };
@@ -24,7 +24,7 @@ function fromElement({ type, id, tags, center, ...element }: Record<string, unkn
 
 function fromItem(item: unknown): object | string {
   if (!isObject(item)) return 'it is not an object';
-  if (item.type === 'Feature') return fromFeature(item);
+  if (isObject(item.geometry) || item.type === 'Feature') return fromFeature(item);
   return ['node', 'way', 'relation'].includes(item.type as string) ? fromElement(item) : item;
 }
 

@@ -2,7 +2,7 @@ import { type CalendarDate, type Position } from '@cpr-alert/core';
 
 import { type Db } from '@/db/schema';
 import { stableId } from '@/imports/stable-id';
-import { type Rows, Stage } from '@/imports/staging';
+import { type Rows, Staging } from '@/imports/staging';
 
 import { ALWAYS, NEVER, type Schedule, scheduleOf } from './schedule';
 
@@ -54,11 +54,11 @@ export function loadAeds(db: Db, source: string, rows: Rows<AedRow>, country: st
     return `${spot} ${rank}`;
   }
 
-  return Stage.replace(db, { kind: 'aeds', name: source }, async (stage) => {
+  return Staging.replace(db, { kind: 'aeds', name: source }, async (staging) => {
     const counts = { loaded: 0, neverAssigned: 0 };
     for await (const row of rows) {
       const schedule = await scheduleFor(row);
-      await stage.add('aeds', {
+      await staging.add('aeds', {
         id: stableId(`aed ${row.key ?? keyByPosition(row)}`),
         lat: row.lat,
         lng: row.lng,

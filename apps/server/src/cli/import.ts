@@ -39,8 +39,8 @@ class PrintingReporter implements Reporter {
     say(`Skipped ${label}: ${reason}`);
   }
 
-  onNote(label: string, text: string): void {
-    say(`Kept ${label}, but ${text}`);
+  onNote(note: string): void {
+    say(note);
   }
 }
 

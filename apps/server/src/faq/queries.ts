@@ -2,14 +2,14 @@ import { type FaqItem } from '@cpr-alert/core';
 
 import { type Db } from '@/db/schema';
 import { stableId } from '@/imports/stable-id';
-import { Stage } from '@/imports/staging';
+import { Staging } from '@/imports/staging';
 
 import { BUILT_IN_FAQ, type FaqRow } from './built-in';
 
 /** Replaces what the source held, all or nothing. */
 export function loadFaq(db: Db, source: string, rows: readonly FaqRow[]): Promise<void> {
-  return Stage.replace(db, { kind: 'faq', name: source }, async (stage) => {
-    for (const { question, answer } of rows) await stage.add('faq', { question, answer });
+  return Staging.replace(db, { kind: 'faq', name: source }, async (staging) => {
+    for (const { question, answer } of rows) await staging.add('faq', { question, answer });
   });
 }
 

@@ -1,6 +1,6 @@
 import { MEGABYTE } from '@/imports/file-text';
 import { BadRow, type Format } from '@/imports/format';
-import { POSITION_COLUMNS, positionIn, quoted, textIn } from '@/imports/values';
+import { codeIn, POSITION_COLUMNS, positionIn, quoted, textIn, toNumber } from '@/imports/values';
 
 import { postcodeKey } from './address-keys';
 import { type GazetteerRow } from './load';
@@ -26,7 +26,7 @@ const COLUMNS = {
 const GEONAMES_HEADER = ['', 'postcode', 'place', '', '', 'municipality', '', '', '', 'lat', 'lon', ''];
 
 function isGeoNames(row: readonly string[]): boolean {
-  const isDegrees = (cell = ''): boolean => /^-?\d{1,3}([.,]\d+)?$/.test(cell.trim());
+  const isDegrees = (cell = ''): boolean => Math.abs(toNumber(cell.trim())) <= 180;
   return /^[A-Z]{2}$/i.test(row[0]?.trim() ?? '') && isDegrees(row[9]) && isDegrees(row[10]);
 }
 
@@ -40,9 +40,9 @@ export const GAZETTEER_FORMAT: Format<keyof typeof COLUMNS, GazetteerRow> = {
   maxRows: 30_000_000,
 
   toRow(cells) {
-    const postcode = textIn(cells.postcode, 'postcode', LONGEST_CODE);
+    const postcode = textIn(codeIn(cells.postcode), 'postcode', LONGEST_CODE);
     if (!postcodeKey(postcode)) throw new BadRow('it has no postcode');
-    const houseNumber = cells.number && `${cells.number} ${cells.letter} ${cells.addition}`;
+    const houseNumber = cells.number && `${codeIn(cells.number)} ${cells.letter} ${codeIn(cells.addition)}`;
     if (cells.number && !/\d/.test(cells.number))
       throw new BadRow(`its house number ${quoted(cells.number)} has no digits`);
     const { lat, lng } = positionIn(cells);

@@ -1,7 +1,7 @@
 import { type Position } from '@cpr-alert/core';
 
 import { type Db } from '@/db/schema';
-import { type Rows, Stage } from '@/imports/staging';
+import { type Rows, Staging } from '@/imports/staging';
 
 import { houseIn, NO_HOUSE, postcodeKey, streetKey } from './address-keys';
 import { Patcher } from './patches';
@@ -18,14 +18,14 @@ export interface GazetteerRow extends Position {
 
 /** Replaces what the source held, all or nothing. Resolves to the number of rows. */
 export function loadGazetteer(db: Db, source: string, rows: Rows<GazetteerRow>): Promise<number> {
-  return Stage.replace(db, { kind: 'gazetteer', name: source }, async (stage) => {
+  return Staging.replace(db, { kind: 'gazetteer', name: source }, async (staging) => {
     const patcher = new Patcher();
     let count = 0;
     for await (const row of rows) {
       const house = row.houseNumber ? houseIn(row.houseNumber) : undefined;
       const place = row.place || row.municipality || row.postcode;
       const region = row.municipality || place;
-      await stage.add('gazetteer', {
+      await staging.add('gazetteer', {
         postcode: postcodeKey(row.postcode),
         street: house ? streetKey(row.street ?? '') : '',
         houseNumber: house?.houseNumber ?? NO_HOUSE,
@@ -35,11 +35,11 @@ export function loadGazetteer(db: Db, source: string, rows: Rows<GazetteerRow>):
         lat: row.lat,
         lng: row.lng,
       });
-      for (const patch of patcher.add(row, place, region)) await stage.add('gazetteerPatches', patch);
+      for (const patch of patcher.add(row, place, region)) await staging.add('gazetteerPatches', patch);
       count += 1;
     }
-    for (const patch of patcher.drain()) await stage.add('gazetteerPatches', patch);
-    for (const tile of patcher.tiles()) await stage.add('gazetteerTiles', tile);
+    for (const patch of patcher.drain()) await staging.add('gazetteerPatches', patch);
+    for (const tile of patcher.tiles()) await staging.add('gazetteerTiles', tile);
     return count;
   });
 }

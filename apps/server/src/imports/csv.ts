@@ -66,7 +66,7 @@ async function* withinLineLimit(text: AsyncIterable<string>): AsyncGenerator<str
 }
 
 function unclosedQuote(row: number): UserError {
-  return new UserError(`Row ${row} opens a quote (") that it does not close, which would swallow the rows after it.`);
+  return new UserError(`Row ${row} opens a quote (") that runs on past its line, and would swallow the rows after it.`);
 }
 
 /** Empty cells past the header are harmless, unless they come from an unquoted "52,01" that split in two. */
@@ -80,13 +80,19 @@ function isTooWide(row: readonly string[], width: number): boolean {
 export async function* csvEntries<Field extends string>(
   format: Format<Field, unknown>,
   head: string,
-  text: AsyncIterable<string>
+  text: AsyncIterable<string>,
+  onNote: (note: string) => void
 ): AsyncGenerator<Entry<Field>> {
   const header = findHeader(format, head.slice(0, 2 * LONGEST_LINE));
   assertDistinct(header);
   const { delimiter, names, layout, rowsBeforeData } = header;
   const runaway = format.multiline ? /^"[^]*[\r\n]/ : /[\r\n]/;
   const parser = pipeline(withinLineLimit(text), parse({ ...DIALECT, delimiter }), () => undefined);
+
+  const unused = names.filter(
+    (name, index) => name.trim() && !layout.some(([, positions]) => positions.includes(index))
+  );
+  if (unused.length > 0) onNote(`These columns are not used: ${unused.map(quoted).join(', ')}`);
 
   let number = 0;
   try {

@@ -6,18 +6,20 @@ import { BadRow, type Entry, type Format } from './format';
 import { jsonEntries } from './json';
 
 const HEAD_LENGTH = 64 * 1024;
-const JSON_START = /^\s*(\{|\[\s*[[\]{"\d])/;
+const JSON_START = /^\s*(\{|\[\s*([[\]{"]|null|-?\d+\s*[,\]]))/;
 
 export interface Reporter {
   onRow(): void;
   onSkip(label: string, reason: string): void;
-  onNote(label: string, text: string): void;
+  /** Of something that was left out of usable rows. */
+  onNote(note: string): void;
 }
 
 /** The content decides how a file is read, whatever its name. */
 async function entriesOf<Field extends string>(
   format: Format<Field, unknown>,
-  text: AsyncGenerator<string>
+  text: AsyncGenerator<string>,
+  reporter: Reporter
 ): Promise<AsyncIterable<Entry<Field>>> {
   let head = '';
   while (head.length < HEAD_LENGTH) {
@@ -32,7 +34,9 @@ async function entriesOf<Field extends string>(
     yield head;
     yield* text;
   }
-  return JSON_START.test(head) ? jsonEntries(format, whole()) : csvEntries(format, head, whole());
+  return JSON_START.test(head)
+    ? jsonEntries(format, whole())
+    : csvEntries(format, head, whole(), (note) => reporter.onNote(note));
 }
 
 /** The usable rows of a file. It throws if the file is refused or has none, which makes the import change nothing. */
@@ -50,13 +54,13 @@ export async function* rowsOf<Field extends string, Row>(
   };
 
   try {
-    for await (const entry of await entriesOf(format, text)) {
+    for await (const entry of await entriesOf(format, text, reporter)) {
       if ('problem' in entry) {
         skip(entry.label, entry.problem);
         continue;
       }
       try {
-        yield format.toRow(entry.cells, (text) => reporter.onNote(entry.label, text));
+        yield format.toRow(entry.cells, (note) => reporter.onNote(`Kept ${entry.label}, but ${note}`));
         hasRows = true;
         reporter.onRow();
       } catch (error) {

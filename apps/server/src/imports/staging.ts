@@ -65,7 +65,7 @@ async function sweep(db: Db): Promise<void> {
 }
 
 /** The hidden rows of one running import. */
-export class Stage {
+export class Staging {
   readonly #id = randomInt(2 ** 31);
   readonly #waiting = new Map<RowTable, InsertObject<Tables, RowTable>[]>();
   #count = 0;
@@ -76,10 +76,10 @@ export class Stage {
   static async replace<Result>(
     db: Db,
     { kind, name }: { kind: ImportKind; name: string },
-    fill: (stage: Stage) => Promise<Result>
+    fill: (staging: Staging) => Promise<Result>
   ): Promise<Result> {
-    const stage = new Stage(db);
-    const id = stage.#id;
+    const staging = new Staging(db);
+    const id = staging.#id;
     await step(db, (on) =>
       on
         .insertInto('imports')
@@ -87,9 +87,9 @@ export class Stage {
         .execute()
     );
     try {
-      const result = await fill(stage);
-      for (const [table] of ROW_TABLES) await stage.#flush(table);
-      await stage.#publish(kind, name);
+      const result = await fill(staging);
+      for (const [table] of ROW_TABLES) await staging.#flush(table);
+      await staging.#publish(kind, name);
       return result;
     } finally {
       // A failure here must not hide the outcome: the rows stay unseen, and the next import sweeps them.

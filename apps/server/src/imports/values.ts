@@ -16,11 +16,20 @@ export function quoted(text: string): string {
 }
 
 /** Reads a decimal point or a decimal comma. None of our numbers is large enough to have a thousands separator. */
+export function toNumber(text: string): number {
+  const plain = text.normalize('NFKC').replace('−', '-');
+  return DECIMAL.test(plain) ? Number(plain.replace(',', '.')) : NaN;
+}
+
 export function numberIn(text: string, name: string): number {
-  if (!text) throw new BadRow(`it has no ${name}`);
-  const plain = text.replace('−', '-');
-  if (!DECIMAL.test(plain)) throw new BadRow(`its ${name} ${quoted(text)} is not a decimal number`);
-  return Number(plain.replace(',', '.'));
+  const number = toNumber(text);
+  if (Number.isFinite(number)) return number;
+  throw new BadRow(text ? `its ${name} ${quoted(text)} is not a decimal number` : `it has no ${name}`);
+}
+
+/** Tools that take a column of codes for numbers write 14 as 14.0. */
+export function codeIn(text: string): string {
+  return text.replace(/^(\d+)\.0$/, '$1');
 }
 
 function degreesIn(text: string, name: string, limit: number): number {
