@@ -11,6 +11,8 @@ await build({
   cwd: path.join(import.meta.dirname, '../apps/server'),
   entry: { 'cpr-alert': 'src/cli/main.ts' },
   outDir: '../../dist/server',
+  // A server that is running from here may still load one of the old chunks.
+  clean: false,
   target: 'node20.19',
   fixedExtension: false,
   logLevel: 'warn',
