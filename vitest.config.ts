@@ -18,6 +18,7 @@ export default defineConfig({
       project('faults', 'e2e/faults/**/*.test.ts', 900_000),
       project('cluster', 'e2e/cluster/**/*.test.ts', 120_000),
       project('real-data', 'e2e/real-data/**/*.test.ts', 600_000),
+      project('package', 'e2e/package/**/*.test.ts', 1_800_000),
       project('browser', 'e2e/browser/**/*.test.ts', 180_000),
     ],
   },

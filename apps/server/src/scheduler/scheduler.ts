@@ -2,6 +2,7 @@ import { setImmediate as yieldToOthers } from 'node:timers/promises';
 
 import { type Instant, MINUTE_MS } from '@cpr-alert/core';
 
+import { assignRegions } from '@/area/regions';
 import { forgetOldAttempts } from '@/auth/codes';
 import { applyDueDeadlines } from '@/dispatch/deadlines';
 import { eraseOldFixes } from '@/locations/fixes';
@@ -14,7 +15,7 @@ import { Job } from './job';
 const TICK_MS = 200;
 const HOUSEKEEPING_MS = 10 * MINUTE_MS;
 
-type JobName = 'polls' | 'dispatch' | 'roster' | 'aeds' | 'housekeeping';
+type JobName = 'polls' | 'dispatch' | 'roster' | 'aeds' | 'regions' | 'housekeeping';
 
 /** Everything that a node does unasked. All of it follows from rows, so any node can pick up after another. */
 export class Scheduler {
@@ -31,12 +32,13 @@ export class Scheduler {
       dispatch: new Job('Dispatch', log, () => this.#dispatchWhatIsDue()),
       roster: new Job('Following the roster', log, () => roster.catchUp(db)),
       aeds: new Job('Following the AEDs', log, () => aeds.refresh()),
+      regions: new Job('Placing alarms in regions', log, () => assignRegions(services)),
       housekeeping: new Job('Housekeeping', log, () => this.#keepHouse()),
     };
   }
 
   start(): void {
-    this.#timer = setInterval(() => this.#wake('polls', 'dispatch', 'roster', 'aeds', 'housekeeping'), TICK_MS);
+    this.#timer = setInterval(() => this.#wake(...(Object.keys(this.#jobs) as JobName[])), TICK_MS);
     this.services.store.onMessages(() => this.#wake('polls', 'dispatch'));
     this.#wake('dispatch');
   }
