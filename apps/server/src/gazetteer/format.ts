@@ -17,7 +17,7 @@ const COLUMNS = {
   street: ['street', 'streetname', 'straat', 'straatnaam', 'openbareruimte', 'strasse', 'addrstreet'],
   number: ['housenumber', 'number', 'huisnummer', 'huisnr', 'hausnummer', 'addrhousenumber'],
   letter: ['houseletter', 'huisletter'],
-  addition: ['addition', 'suffix', 'unit', 'huisnummertoevoeging', 'toevoeging'],
+  addition: ['addition', 'suffix', 'unit', 'huisnummertoevoeging', 'huistoevoeging', 'toevoeging'],
   place: ['city', 'place', 'placename', 'town', 'woonplaats', 'woonplaatsnaam', 'plaats', 'ort', 'addrcity'],
   municipality: ['municipality', 'gemeente', 'gemeentenaam', 'gemeinde', 'adminname2'],
 };

@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream';
 
-import { CsvError, type Options, parse } from 'csv-parse';
+import { CsvError, type Info, type Options, parse } from 'csv-parse';
 import { parse as parseAll } from 'csv-parse/sync';
 
 import { UserError } from '@/user-error';
@@ -87,17 +87,23 @@ export async function* csvEntries<Field extends string>(
   assertDistinct(header);
   const { delimiter, names, layout, rowsBeforeData } = header;
   const runaway = format.multiline ? /^"[^]*[\r\n]/ : /[\r\n]/;
-  const parser = pipeline(withinLineLimit(text), parse({ ...DIALECT, delimiter }), () => undefined);
+  // The parser builds a costly error for each row that is not as wide as its first, so a title must not come first.
+  async function* primed(): AsyncGenerator<string> {
+    yield `${delimiter.repeat(names.length - 1)}\n`;
+    yield* withinLineLimit(text);
+  }
+  const options = { ...DIALECT, delimiter, skip_empty_lines: true, info: true };
+  const parser = pipeline(primed(), parse(options), () => undefined);
 
   const unused = names.filter(
     (name, index) => name.trim() && !layout.some(([, positions]) => positions.includes(index))
   );
   if (unused.length > 0) onNote(`These columns are not used: ${unused.map(quoted).join(', ')}`);
 
-  let number = 0;
   try {
-    for await (const row of parser as AsyncIterable<string[]>) {
-      if (++number > format.maxRows) throw new UserError(`It has more than the limit of ${format.maxRows} rows.`);
+    for await (const { record: row, info } of parser as AsyncIterable<{ record: string[]; info: Info }>) {
+      const number = info.records + info.empty_lines - 1;
+      if (number > format.maxRows) throw new UserError(`It has more than the limit of ${format.maxRows} rows.`);
       if (number <= rowsBeforeData || !row.some((cell) => cell.trim())) continue;
       if (row.some((cell) => runaway.test(cell))) throw unclosedQuote(number);
 
@@ -111,7 +117,7 @@ export async function* csvEntries<Field extends string>(
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const row = Number(error.records) + 1;
+    const row = Number(error.records) + Number(error.empty_lines);
     if (error.code === 'CSV_QUOTE_NOT_CLOSED') throw unclosedQuote(row);
     if (error.code !== 'CSV_MAX_RECORD_SIZE') throw new UserError(`Row ${row} is not valid CSV. ${error.message}`);
     throw new UserError(

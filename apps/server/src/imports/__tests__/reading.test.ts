@@ -57,7 +57,7 @@ describe('a file as people save it', () => {
   });
 });
 
-test('a bad row is skipped by its number, with the reason', async () => {
+test.each([',', '\t'])('a bad row is skipped by its number, with the reason (%j)', async (separator) => {
   const { story } = await start();
   const rows = [
     '52.1,5.1,Good,',
@@ -69,14 +69,16 @@ test('a bad row is skipped by its number, with the reason', async () => {
     '52,1,5,1,',
     '52.1,5.1,a\0b,',
   ];
-  expect(await importInto(story, 'aeds', ['lat,lon,name,hours', ...rows].join('\n'))).toMatchObject({
+  expect(
+    await importInto(story, 'aeds', ['lat,lon,name,hours', ...rows].join('\n').replaceAll(',', separator))
+  ).toMatchObject({
     loaded: 1,
     skipped: [
       'row 4: it has no latitude',
       'row 5: its latitude "52.123.456" is not a decimal number',
       'row 6: its latitude "447000" is not in degrees (WGS84) from -90 to 90',
       'row 7: its position is 0, 0, which stands for unknown',
-      'row 8: it has 5 cells and the header 4; quote a cell that holds ","',
+      `row 8: it has 5 cells and the header 4; quote a cell that holds "${separator}"`,
       'row 9: its description holds a NUL or broken Unicode',
     ],
   });
@@ -101,7 +103,7 @@ describe('a refused file names the cause and changes nothing', () => {
     ['a zip of two lists', zipOf({ 'a.csv': CLEAN, 'b.csv': CLEAN }), /one data file.*a\.csv, b\.csv/],
     ['a workbook', zipOf({ '[Content_Types].xml': '', 'xl/workbook.xml': '' }), /Save it as "CSV UTF-8"/],
     ['an endless line', gzipSync(`lat,lon\n52,5\n${','.repeat(200_000)}`), /line is longer than the limit/],
-    ['too many rows', gzipSync(`lat,lon\n52,5${'\n'.repeat(300_001)}`), /limit of 300000 rows/],
+    ['too many rows', gzipSync(`lat,lon\n52,5${'\n'.repeat(300_000)}51,4`), /limit of 300000 rows/],
     ['broken JSON', '{"features": [', /not valid JSON/],
     ['JSON of something else', '{"hello": 1}', /neither GeoJSON/],
     ['deeply nested JSON', `${'['.repeat(100_000)}${']'.repeat(100_000)}`, /no usable row/],
