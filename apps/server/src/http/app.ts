@@ -1,3 +1,5 @@
+import { maxHeaderSize } from 'node:http';
+
 import fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
@@ -57,6 +59,8 @@ export async function buildApi(
     return503OnClosing: false,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // A link that got mangled must still reach its page, which says that it is not valid.
+    routerOptions: { maxParamLength: maxHeaderSize },
     trustProxy: settings.trustProxy,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();

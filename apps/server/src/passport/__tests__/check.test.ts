@@ -68,7 +68,16 @@ describe('the passport check', () => {
     const { code } = await tokenOf(volunteer);
     const changed = [...code].map((char, at) => code.slice(0, at) + (char === 'A' ? 'B' : 'A') + code.slice(at + 1));
     const foreign = await tokenOf((await start()).volunteer);
-    for (const altered of [...changed, code.slice(0, -1), code.slice(0, 20), '', `${code}A`, '%00', foreign.code]) {
+    for (const altered of [
+      ...changed,
+      code.slice(0, -1),
+      code.slice(0, 20),
+      '',
+      `${code}A`,
+      code.repeat(9),
+      '%00',
+      foreign.code,
+    ]) {
       expectBareRefusal(await scan(story, altered));
     }
   });
