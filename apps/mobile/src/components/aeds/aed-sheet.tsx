@@ -12,7 +12,7 @@ export function AedSheet({ aed, onClose }: { aed: NearbyAed; onClose: () => void
   const { t } = useTranslation();
   return (
     <Sheet title={aed.locationDescription || t('aeds.unnamed')} onClose={onClose}>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-2 pb-2">
         <Chip tone={aed.open247 ? 'success' : 'warning'} label={t(aed.open247 ? 'aeds.open247' : 'aeds.not247')} />
         <Chip tone="muted" label={t('alarm.away', { distance: formatDistance(aed.distanceM) })} />
       </View>

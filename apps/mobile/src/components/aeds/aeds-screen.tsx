@@ -1,4 +1,4 @@
-import { type NearbyAed, type Position } from '@cpr-alert/core';
+import { type NearbyAed } from '@cpr-alert/core';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { LastUpdated, Loaded } from '@/components/common/cached';
 import { CardList } from '@/components/common/card-list';
-import { Screen } from '@/components/common/screen';
+import { Body, Screen } from '@/components/common/screen';
 import { EmptyView } from '@/components/common/state-views';
 import { type MapContent } from '@/components/maps/map-content';
 import { MapFrame } from '@/components/maps/map-frame';
@@ -14,20 +14,21 @@ import { Button } from '@/components/ui/button';
 import { HeartPulse, MapPin } from '@/components/ui/icons';
 import { Heading } from '@/components/ui/text';
 import { useRefresh } from '@/hooks/use-refresh';
-import { useAedsStore } from '@/stores/aeds/store';
+import { type AedOrigin, useAedsStore } from '@/stores/aeds/store';
 
 import { AedCard } from './aed-card';
 import { AedSheet } from './aed-sheet';
 
 /** The map opens on this many of the nearest. */
-const AEDS_IN_FRAME = 12;
+const AEDS_IN_FRAME = 6;
 
-interface NearbyProps {
-  origin: Position & { source: 'position' | 'address' };
+interface AedMapProps {
+  origin: AedOrigin;
   aeds: NearbyAed[];
+  onPressAed: (id: string) => void;
 }
 
-function AedMap({ origin, aeds, onPressAed }: NearbyProps & { onPressAed: (id: string) => void }): ReactNode {
+function AedMap({ origin, aeds, onPressAed }: AedMapProps): ReactNode {
   const { t } = useTranslation();
   const content = useMemo(
     (): MapContent => ({
@@ -48,6 +49,16 @@ function AedMap({ origin, aeds, onPressAed }: NearbyProps & { onPressAed: (id: s
   );
 }
 
+function NoOrigin(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyView icon={MapPin} title={t('aeds.noOrigin')} detail={t('aeds.noOriginDetail')}>
+      <Button label={t('reach.addAddress')} onPress={() => router.push('/more/addresses')} />
+      <Button kind="link" label={t('reach.checkPermissions')} onPress={() => router.push('/more/permissions')} />
+    </EmptyView>
+  );
+}
+
 export function AedsScreen(): ReactNode {
   const { t } = useTranslation();
   const nearby = useAedsStore();
@@ -55,39 +66,34 @@ export function AedsScreen(): ReactNode {
   const [openId, setOpenId] = useState<string>();
   const openAed = nearby.data?.aeds.find(({ id }) => id === openId);
 
-  const renderNearby = ({ origin, aeds }: NearbyProps): ReactNode => (
-    <>
-      {aeds.length > 0 ? <AedMap origin={origin} aeds={aeds} onPressAed={setOpenId} /> : null}
-      <CardList
-        {...pull}
-        data={aeds}
-        renderItem={({ item }) => <AedCard aed={item} onPress={() => setOpenId(item.id)} />}
-        ListHeaderComponent={
-          <View className="gap-1 pb-3">
-            {aeds.length > 0 ? <Heading variant="label">{t(`aeds.nearest.${origin.source}`)}</Heading> : null}
-            <LastUpdated from={nearby} />
-          </View>
-        }
-        ListEmptyComponent={<EmptyView icon={HeartPulse} title={t('aeds.empty')} detail={t('aeds.emptyDetail')} />}
-      />
-    </>
-  );
-
   return (
     <Screen title={t('aeds.title')}>
       <Loaded from={nearby}>
         {({ origin, aeds }) =>
-          origin ? (
-            renderNearby({ origin, aeds })
-          ) : (
-            <EmptyView icon={MapPin} title={t('aeds.noOrigin')} detail={t('aeds.noOriginDetail')}>
-              <Button label={t('reach.addAddress')} onPress={() => router.push('/more/addresses')} />
-              <Button
-                kind="link"
-                label={t('reach.checkPermissions')}
-                onPress={() => router.push('/more/permissions')}
+          origin && aeds.length > 0 ? (
+            <>
+              <AedMap origin={origin} aeds={aeds} onPressAed={setOpenId} />
+              <CardList
+                {...pull}
+                data={aeds}
+                renderItem={({ item }) => <AedCard aed={item} onPress={() => setOpenId(item.id)} />}
+                ListHeaderComponent={
+                  <View className="gap-1 pb-3">
+                    <Heading variant="label">{t(`aeds.nearest.${origin.source}`)}</Heading>
+                    <LastUpdated from={nearby} />
+                  </View>
+                }
               />
-            </EmptyView>
+            </>
+          ) : (
+            <Body>
+              <LastUpdated from={nearby} />
+              {origin ? (
+                <EmptyView icon={HeartPulse} title={t('aeds.empty')} detail={t('aeds.emptyDetail')} />
+              ) : (
+                <NoOrigin />
+              )}
+            </Body>
           )
         }
       </Loaded>

@@ -67,8 +67,9 @@ export function ActiveAlarmScreen({ alarm }: { alarm: ActiveAlarm }): ReactNode 
     </View>
   );
 
+  // A new key scrolls to the top, where the instructions or the failure then are.
   return (
-    <AlarmPage key={String(hasArrived)} header={header} footer={footer}>
+    <AlarmPage key={`${hasArrived}/${delivery === 'failed'}`} header={header} footer={footer}>
       {delivery === 'failed' ? <UndeliveredNotice onRetry={retry} /> : null}
       {hasArrived ? <CprGuide /> : null}
       <SceneCard call={call} />

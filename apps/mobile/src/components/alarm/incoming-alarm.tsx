@@ -29,7 +29,7 @@ export function IncomingAlarmScreen({ call }: { call: Call }): ReactNode {
             {t(`call.tasks.${call.task}`)}
           </Text>
           <Text variant="title" color="white" className="font-inter-medium">
-            {t('alarm.away', { distance: formatDistance(call.distanceM) })}
+            {t(call.task === 'aed' ? 'alarm.victimAway' : 'alarm.away', { distance: formatDistance(call.distanceM) })}
           </Text>
         </View>
       }

@@ -28,7 +28,7 @@ function Stop({ icon, color, label, place, note }: StopProps): ReactNode {
           {label}
         </Text>
       </View>
-      <Text variant="heading">{place}</Text>
+      <Text variant="subtitle">{place}</Text>
       {note ? <Text variant="secondary">{note}</Text> : null}
     </View>
   );

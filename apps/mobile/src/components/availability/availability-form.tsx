@@ -35,12 +35,13 @@ interface AvailabilityFormProps {
 export function AvailabilityForm({ saved, onContinue }: AvailabilityFormProps): ReactNode {
   const { t } = useTranslation();
   const saveAvailability = useAvailabilityStore((state) => state.save);
+  const wasPaused = isPaused(saved, currentMoment());
   const { control, handleSubmit, setValue, getValues, reset, formState } = useForm({
     resolver,
     defaultValues: {
       blocks: mergeBlocks(saved.blocks),
       availableNow: saved.availableNow,
-      pausedUntil: isPaused(saved, currentMoment()) ? toTypedDate(saved.pausedUntil) : '',
+      pausedUntil: wasPaused ? toTypedDate(saved.pausedUntil) : '',
     },
   });
   const [blocks, availableNow, pausedUntil] = useWatch({ control, name: ['blocks', 'availableNow', 'pausedUntil'] });
@@ -67,9 +68,25 @@ export function AvailabilityForm({ saved, onContinue }: AvailabilityFormProps): 
     );
   }
 
+  // A pause beats everything else here, so while there is one it comes first.
+  const pause = (
+    <Card>
+      <DateField control={control} name="pausedUntil" label={t('availability.pause')} />
+      <Text variant="secondary">{t('availability.pauseDetail')}</Text>
+      {pausedUntil ? (
+        <Button
+          kind="outline"
+          label={t('availability.endPause')}
+          onPress={() => setValue('pausedUntil', '', { ...AS_CHANGE, shouldValidate: true })}
+        />
+      ) : null}
+    </Card>
+  );
+
   return (
     <>
       <Body>
+        {wasPaused ? pause : null}
         <Card>
           <SwitchRow
             label={t('availability.now')}
@@ -98,17 +115,7 @@ export function AvailabilityForm({ saved, onContinue }: AvailabilityFormProps): 
             onPress={() => setIsTypingHours(true)}
           />
         </Card>
-        <Card>
-          <DateField control={control} name="pausedUntil" label={t('availability.pause')} />
-          <Text variant="secondary">{t('availability.pauseDetail')}</Text>
-          {pausedUntil ? (
-            <Button
-              kind="outline"
-              label={t('availability.endPause')}
-              onPress={() => setValue('pausedUntil', '', { ...AS_CHANGE, shouldValidate: true })}
-            />
-          ) : null}
-        </Card>
+        {wasPaused ? null : pause}
       </Body>
       <Footer>
         {blocks.length === 0 && !availableNow ? (

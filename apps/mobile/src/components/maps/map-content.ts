@@ -31,6 +31,8 @@ export interface MapCanvasProps {
 
 export const CLUSTER_RADIUS = 40;
 export const FRAME_PADDING = 44;
+/** Pins lie under the AEDs, which can be tapped. Their halo shows around one that covers them. */
+export const HALO = { radius: 22, opacity: 0.18 };
 /** Half the height of the smallest frame, about 100 m, so that a lone point does not zoom in without end. */
 const LEAST_HALF_SPAN_DEGREES = 0.001;
 

@@ -5,7 +5,7 @@ import Svg, { Circle, G, Polyline, Text } from 'react-native-svg';
 
 import { usePalette } from '@/lib/theme';
 
-import { type MapCanvasProps, pinColors } from './map-content';
+import { HALO, type MapCanvasProps, pinColors } from './map-content';
 import { type Cluster, clusterAeds, fitProjection } from './sketch-layout';
 
 const LETTERING = { fontFamily: 'Inter_600SemiBold', fontSize: 13, textAnchor: 'middle' } as const;
@@ -37,6 +37,15 @@ export function MapSketch({ content, onPressAed }: MapCanvasProps): ReactNode {
             strokeLinecap="round"
             strokeLinejoin="round"
           />
+          {content.pins.map((pin) => (
+            <G key={pin.kind} transform={`translate(${project(pin).x} ${project(pin).y})`}>
+              <Circle r={HALO.radius} opacity={HALO.opacity} fill={pinColors(palette)[pin.kind]} />
+              <Circle r={9} fill={pinColors(palette)[pin.kind]} {...ring} />
+              <Text y={26} fill={palette.ink} {...LETTERING}>
+                {pin.label}
+              </Text>
+            </G>
+          ))}
           {clusterAeds(content.aeds, project).map((cluster) => (
             <G
               key={cluster.members[0].id}
@@ -50,14 +59,6 @@ export function MapSketch({ content, onPressAed }: MapCanvasProps): ReactNode {
                   {cluster.members.length}
                 </Text>
               ) : null}
-            </G>
-          ))}
-          {content.pins.map((pin) => (
-            <G key={pin.kind} transform={`translate(${project(pin).x} ${project(pin).y})`}>
-              <Circle r={9} fill={pinColors(palette)[pin.kind]} {...ring} />
-              <Text y={26} fill={palette.ink} {...LETTERING}>
-                {pin.label}
-              </Text>
             </G>
           ))}
         </Svg>

@@ -14,7 +14,7 @@ import { type ComponentRef, type ReactNode, useEffect, useMemo, useRef, useState
 
 import { useIsDark, usePalette } from '@/lib/theme';
 
-import { boundsOf, CLUSTER_RADIUS, FRAME_PADDING, type MapCanvasProps, sourcesOf } from './map-content';
+import { boundsOf, CLUSTER_RADIUS, FRAME_PADDING, HALO, type MapCanvasProps, sourcesOf } from './map-content';
 
 const PADDING = {
   paddingTop: FRAME_PADDING,
@@ -75,6 +75,24 @@ export function MapboxCanvas({ token, content, onPressAed }: MapCanvasProps & { 
           style={{ lineColor: palette.route, lineWidth: 5, lineCap: 'round', lineJoin: 'round' }}
         />
       </ShapeSource>
+      <ShapeSource id="pins" shape={sources.pins}>
+        <CircleLayer
+          id="pin-halos"
+          style={{ circleColor: ['get', 'color'], circleOpacity: HALO.opacity, circleRadius: HALO.radius }}
+        />
+        <CircleLayer id="pin-dots" style={{ ...ring, circleColor: ['get', 'color'], circleRadius: 9 }} />
+        <SymbolLayer
+          id="pin-labels"
+          style={{
+            textField: ['get', 'label'],
+            textColor: palette.ink,
+            textHaloColor: palette.card,
+            textHaloWidth: 2,
+            textSize: 13,
+            textOffset: [0, 1.6],
+          }}
+        />
+      </ShapeSource>
       <ShapeSource
         id="aeds"
         ref={aedSource}
@@ -95,20 +113,6 @@ export function MapboxCanvas({ token, content, onPressAed }: MapCanvasProps & { 
             textColor: palette.white,
             textSize: 13,
             textAllowOverlap: true,
-          }}
-        />
-      </ShapeSource>
-      <ShapeSource id="pins" shape={sources.pins}>
-        <CircleLayer id="pin-dots" style={{ ...ring, circleColor: ['get', 'color'], circleRadius: 9 }} />
-        <SymbolLayer
-          id="pin-labels"
-          style={{
-            textField: ['get', 'label'],
-            textColor: palette.ink,
-            textHaloColor: palette.card,
-            textHaloWidth: 2,
-            textSize: 13,
-            textOffset: [0, 1.6],
           }}
         />
       </ShapeSource>

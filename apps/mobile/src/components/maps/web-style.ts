@@ -4,7 +4,7 @@ import type { StyleSpecification, SymbolLayerSpecification } from 'maplibre-gl';
 import { formatDistance } from '@/lib/format';
 import { type Palette } from '@/lib/theme';
 
-import { CLUSTER_RADIUS, lineFeature, type MapContent, pointFeatures, sourcesOf } from './map-content';
+import { CLUSTER_RADIUS, HALO, lineFeature, type MapContent, pointFeatures, sourcesOf } from './map-content';
 
 export const AED_TOUCH_LAYER = 'aed-touch';
 const RING_RADII_M = [250, 500, 1000, 2000];
@@ -52,6 +52,18 @@ export function webStyleOf(content: MapContent, palette: Palette): StyleSpecific
         layout: { 'line-cap': 'round', 'line-join': 'round' },
         paint: { 'line-color': palette.route, 'line-width': 5 },
       },
+      {
+        id: 'pin-halos',
+        type: 'circle',
+        source: 'pins',
+        paint: { 'circle-color': ['get', 'color'], 'circle-opacity': HALO.opacity, 'circle-radius': HALO.radius },
+      },
+      {
+        id: 'pin-dots',
+        type: 'circle',
+        source: 'pins',
+        paint: { ...edged, 'circle-color': ['get', 'color'], 'circle-radius': 9 },
+      },
       { id: AED_TOUCH_LAYER, type: 'circle', source: 'aeds', paint: { 'circle-radius': 22, 'circle-opacity': 0 } },
       {
         id: 'aed-dots',
@@ -67,19 +79,13 @@ export function webStyleOf(content: MapContent, palette: Palette): StyleSpecific
         paint: { 'text-color': palette.white },
       },
       {
-        id: 'pin-dots',
-        type: 'circle',
-        source: 'pins',
-        paint: { ...edged, 'circle-color': ['get', 'color'], 'circle-radius': 9 },
-      },
-      {
         id: 'pin-labels',
         type: 'symbol',
         source: 'pins',
         layout: {
           ...lettering('label', 13),
-          'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-          'text-radial-offset': 1.1,
+          'text-variable-anchor': ['top-left', 'bottom-left', 'top-right', 'bottom-right'],
+          'text-radial-offset': 1.2,
         },
         paint: { ...halo, 'text-color': palette.ink },
       },

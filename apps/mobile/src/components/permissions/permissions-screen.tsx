@@ -126,7 +126,7 @@ export function PermissionsScreen({ inSetup = false }: SetupProps): ReactNode {
       )}
       {inSetup ? (
         <Footer>
-          <Button label={t('setup.finish')} onPress={() => finishSetup()} />
+          <Button kind={smsOnly ? 'outline' : 'primary'} label={t('setup.finish')} onPress={() => finishSetup()} />
         </Footer>
       ) : (
         <HomeBarSpace />

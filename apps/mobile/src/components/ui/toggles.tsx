@@ -1,5 +1,5 @@
 import { type ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { Platform, Switch, View } from 'react-native';
 
 import { usePalette } from '@/lib/theme';
 
@@ -28,7 +28,9 @@ export function Checkbox({ label, value, onChange }: ToggleProps): ReactNode {
       >
         {value ? <Icon as={Check} color="card" size={18} /> : null}
       </View>
-      <Text className="flex-1">{label}</Text>
+      <Text variant="strong" className="flex-1">
+        {label}
+      </Text>
     </Pressable>
   );
 }
@@ -55,7 +57,7 @@ export function SwitchRow({ label, detail, value, onChange }: ToggleProps & { de
         value={value}
         onValueChange={onChange}
         trackColor={{ false: palette.edge, true: palette.go }}
-        className="web:h-7 web:w-14"
+        style={Platform.select({ web: { height: 28, width: 52 } })}
         {...thumb}
       />
     </View>

@@ -1,5 +1,5 @@
 import { availabilityInputSchema, isScheduled, toWeekSchedule } from '@cpr-alert/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addHours, coverageOf, mergeBlocks, toggleCell, totalMinutes, WHOLE_WEEK } from '@/lib/week-grid';
 
