@@ -5,6 +5,7 @@ import {
   distanceM,
   EARTH_RADIUS_M,
   type Instant,
+  type Moment,
   momentAt,
   type NearbyAed,
   type Position,
@@ -92,6 +93,7 @@ export class AedCatalog {
     const aeds: Aed[] = [];
     const grid = new Grid<Listed>();
     const claimedBy = new Map<string, number>();
+    const today = momentAt(Date.now(), this.timeZone);
     const compiled = new Map<string, IsOpen>();
 
     for (const importId of importIds) {
@@ -102,7 +104,7 @@ export class AedCatalog {
           for (const name of names) claimedBy.set(name, importId);
 
           const hours = row.schedule === BY_CALENDAR ? row.openingHours : row.schedule;
-          const isOpen = compiled.get(hours) ?? (await this.#compile(row));
+          const isOpen = compiled.get(hours) ?? (await this.#compile(row, today));
           compiled.set(hours, isOpen);
           const aed = toAed(row);
           aeds.push(aed);
@@ -113,10 +115,10 @@ export class AedCatalog {
     return { aeds, grid };
   }
 
-  async #compile({ schedule, openingHours }: Row): Promise<IsOpen> {
+  async #compile({ schedule, openingHours }: Row, today: Moment): Promise<IsOpen> {
     const isOpen = await compile(schedule, openingHours, this.country);
     // The first call works out the year's holidays, which an alarm should not wait for.
-    isOpen(momentAt(Date.now(), this.timeZone));
+    isOpen(today);
     await yieldToEventLoop();
     return isOpen;
   }

@@ -14,6 +14,9 @@ const PUBLIC = ['', ...YES, 'public', 'permissive', 'openbaar'];
 const PRIVATE = [...NO, 'private', 'permit', 'prive', 'privat'];
 const OSM_TYPES: Record<string, string> = { n: 'node', w: 'way', r: 'relation' };
 
+/** `node/7` or `n1234567`, but not a list's own `n1`. */
+const TYPED_OSM_ID = /^(n|w|r)(?:(?:ode|ay|elation)\/?|(?=\d{6}))(\d+)$/;
+
 const COLUMNS = {
   ...POSITION_COLUMNS,
   id: ['id', 'aedid'],
@@ -37,7 +40,7 @@ type Field = keyof typeof COLUMNS;
 /** An OpenStreetMap id means the same AED in every file. Any other id does so only within its source. */
 function keyOf(cells: Cells<Field>, source: string): string | undefined {
   const [id, osmId, osmType] = [codeIn(cells.id), codeIn(cells.osmId), cells.osmType.toLowerCase()];
-  const typed = /^(n|w|r)(?:ode|ay|elation)?\/?(\d+)$/.exec(osmId || id);
+  const typed = TYPED_OSM_ID.exec(osmId || id);
   if (typed) return `${OSM_TYPES[typed[1] ?? '']}/${typed[2]}`;
   const isOsmType = Object.values(OSM_TYPES).includes(osmType);
   if (/^\d+$/.test(osmId || (isOsmType ? id : ''))) return `${isOsmType ? osmType : 'node'}/${osmId || id}`;

@@ -19,7 +19,7 @@ interface ImportOptions {
 }
 
 function say(line: string): void {
-  process.stdout.write(`${printable(line)}\n`);
+  console.log(printable(line));
 }
 
 function counted(count: number, noun: string): string {
@@ -31,7 +31,7 @@ class PrintingReporter implements Reporter {
   #read = 0;
 
   onRow(): void {
-    if (++this.#read % PROGRESS_EVERY_ROWS === 0) process.stderr.write(`${this.#read} rows read\n`);
+    if (++this.#read % PROGRESS_EVERY_ROWS === 0) console.error(`${this.#read} rows read`);
   }
 
   onSkip(label: string, reason: string): void {

@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream';
 
-import { CsvError, type Info, type Options, parse } from 'csv-parse';
+import { CsvError, type Options, Parser } from 'csv-parse';
 import { parse as parseAll } from 'csv-parse/sync';
 
 import { UserError } from '@/user-error';
@@ -25,6 +25,13 @@ interface Header<Field extends string> {
   readonly names: readonly string[];
   readonly layout: Layout<Field>;
   readonly rowsBeforeData: number;
+}
+
+/** Gives each row with the count so far, empty lines included. The parser's `info` option does too, at far more cost. */
+class CountingParser extends Parser {
+  override push(row: string[] | null): boolean {
+    return super.push(row && { row, rowsRead: this.info.records + this.info.empty_lines });
+  }
 }
 
 function assertDistinct({ names, layout }: Header<string>): void {
@@ -92,8 +99,11 @@ export async function* csvEntries<Field extends string>(
     yield `${delimiter.repeat(names.length - 1)}\n`;
     yield* withinLineLimit(text);
   }
-  const options = { ...DIALECT, delimiter, skip_empty_lines: true, info: true };
-  const parser = pipeline(primed(), parse(options), () => undefined);
+  const parser = pipeline(
+    primed(),
+    new CountingParser({ ...DIALECT, delimiter, skip_empty_lines: true }),
+    () => undefined
+  );
 
   const unused = names.filter(
     (name, index) => name.trim() && !layout.some(([, positions]) => positions.includes(index))
@@ -101,8 +111,8 @@ export async function* csvEntries<Field extends string>(
   if (unused.length > 0) onNote(`These columns are not used: ${unused.map(quoted).join(', ')}`);
 
   try {
-    for await (const { record: row, info } of parser as AsyncIterable<{ record: string[]; info: Info }>) {
-      const number = info.records + info.empty_lines - 1;
+    for await (const { row, rowsRead } of parser as AsyncIterable<{ row: string[]; rowsRead: number }>) {
+      const number = rowsRead - 1;
       if (number > format.maxRows) throw new UserError(`It has more than the limit of ${format.maxRows} rows.`);
       if (number <= rowsBeforeData || !row.some((cell) => cell.trim())) continue;
       if (row.some((cell) => runaway.test(cell))) throw unclosedQuote(number);

@@ -60,8 +60,8 @@ test('the newest file speaks for an AED that moved, or that it knows by its spot
 
 test("two files' own ids do not collide, and one building can have two AEDs", async () => {
   const { story, listed } = await start();
-  await importInto(story, 'aeds', 'id,lat,lon\n1,52.11,5.1', { source: 'north' });
-  await importInto(story, 'aeds', 'id,lat,lon,name\n1,52.12,5.1,\n,52.13,5.1,Floor 1\n,52.13,5.1,Floor 2');
+  await importInto(story, 'aeds', 'id,lat,lon\nn1,52.11,5.1', { source: 'north' });
+  await importInto(story, 'aeds', 'id,lat,lon,name\nn1,52.12,5.1,\n,52.13,5.1,Floor 1\n,52.13,5.1,Floor 2');
   expect(new Set((await listed()).map(({ id }) => id)).size).toBe(4);
 });
 
