@@ -53,18 +53,30 @@ export const world = {} as { server: ServerProcess };
 /** Gives each test a new server, and a new phone that lies 1500 m from the scene with every permission granted. */
 export function setUpWorld(): void {
   let scratch: string;
+  let nextServer: Promise<ServerProcess>;
 
-  // Copying a store with the town in it is quicker than importing the town for each test.
+  // To save time, each server gets a copy of one store with the town in it, and starts during the test before.
+  function startServer() {
+    const dataDir = mkdtempSync(path.join(scratch, 'test-'));
+    cpSync(path.join(scratch, 'town'), dataDir, { recursive: true });
+    return ServerProcess.start({ CPR_DATA_DIR: dataDir });
+  }
+
   beforeAll(async () => {
     scratch = scratchFolder();
     await (await ServerProcess.startWithTown({ CPR_DATA_DIR: path.join(scratch, 'town') })).stop();
+    nextServer = startServer();
   });
-  afterAll(() => rmSync(scratch, { recursive: true }));
+
+  afterAll(async () => {
+    await (await nextServer).stop('SIGKILL');
+    rmSync(scratch, { recursive: true });
+  });
 
   beforeEach(async () => {
-    const dataDir = mkdtempSync(path.join(scratch, 'test-'));
-    cpSync(path.join(scratch, 'town'), dataDir, { recursive: true });
-    world.server = await ServerProcess.start({ CPR_DATA_DIR: dataDir });
+    const server = nextServer;
+    nextServer = startServer();
+    world.server = await server;
     resetRadio(world.server.url);
     resetDevice();
     device.position = away(1500);

@@ -1,7 +1,6 @@
-import { type AudioPlayer, type AudioSource, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-
 import alarmSound from '@assets/sounds/alarm.wav';
 import metronomeSound from '@assets/sounds/metronome.wav';
+import { type AudioPlayer, type AudioSource, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 interface Loop {
   play(): Promise<void>;

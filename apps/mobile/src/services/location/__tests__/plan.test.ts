@@ -1,5 +1,5 @@
 import { DAY_MS, isAvailable, MINUTE_MS, momentAt, standingOf, toIso } from '@cpr-alert/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { needsTracking, nextAvailableAt, reminderTime } from '../plan';
 

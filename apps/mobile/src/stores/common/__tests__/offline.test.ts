@@ -1,4 +1,4 @@
-import { Caller, addressAt, away } from '@cpr-alert/testing';
+import { addressAt, away, Caller } from '@cpr-alert/testing';
 import sharp from 'sharp';
 
 import { holdReply } from '../../../../test/device/radio';

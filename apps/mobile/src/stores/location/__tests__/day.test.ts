@@ -79,7 +79,6 @@ it('keeps the fix fresh for 99% of the available, online time of a day, and post
     return held && isFresh({ at: Date.parse(held.body!.at as string) }, now);
   });
 
-  console.log('FRESH', isAndroid, fresh.length, seconds.length, posts.length, kept.length);
   expect(fresh.length / seconds.length).toBeGreaterThanOrEqual(0.99);
   expect(posts.filter(({ at }) => !during(AVAILABLE, minuteOf(at)))).toEqual([]);
   expect(posts.filter(({ reply }) => reply && !reply.stored)).toEqual([]);
