@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 
 import { test } from './support/fixtures';
 import { addAddress, register } from './support/forms';
-import { MY_NUMBER } from './support/world';
+import { MY_NUMBER, SECONDS_BETWEEN_CODES } from './support/world';
 
 test('check 1: a CPR certificate of 3 years ago is rejected', async ({ world }) => {
   const app = await world.openApp();
@@ -18,7 +18,7 @@ test('check 1: a CPR certificate of 3 years ago is rejected', async ({ world }) 
   await app.sees('No addresses yet');
 });
 
-test('check 2: an address that cannot be geocoded shows an error and is not saved', async ({ world }) => {
+test('check 2: an address that cannot be geocoded shows an error and is not saved', async ({ world, server }) => {
   const app = await world.signedIn();
   await app.press('More', 'tab');
   await app.press('Addresses');
@@ -30,12 +30,9 @@ test('check 2: an address that cannot be geocoded shows an error and is not save
   await app.press('Back');
   await app.press('Discard changes');
   await app.sees('No addresses yet');
-
-  // Had the server kept the first, its list would now show both.
-  await addAddress(app, { ...addressAt(800), label: 'Work' });
-  await app.sees(/^Found at/);
-  const [listed] = await Promise.all([app.page.waitForResponse(`${world.server.url}/addresses`), app.page.reload()]);
-  expect(await listed.json()).toMatchObject([{ label: 'Work' }]);
+  await world.pass(SECONDS_BETWEEN_CODES);
+  const elsewhere = await server.signIn(MY_NUMBER);
+  expect(await elsewhere.call('GET', '/addresses')).toEqual([]);
 });
 
 test('check 3: a volunteer 1500 m away gets a full-screen alarm that says 1.5 km', async ({ world, server }) => {

@@ -5,12 +5,28 @@ import { type Browser, type BrowserContext } from 'playwright-core';
 
 import { PATIENCE_MS, Screen } from './screen';
 
+declare global {
+  function soundsPlaying(): string[];
+}
+
 export interface PhoneSetup {
   /** The only origin that its pages may talk to. */
   readonly origin: string;
   readonly now: number;
   readonly timeZone: string;
   readonly locale: string;
+}
+
+/** Runs in the page. Its players are not in the document, so this is the only way to find them. */
+function noteSounds(): void {
+  const { play } = HTMLMediaElement.prototype;
+  const players = new Set<HTMLMediaElement>();
+  HTMLMediaElement.prototype.play = function () {
+    players.add(this);
+    return play.call(this);
+  };
+  window.soundsPlaying = () =>
+    [...players].filter(({ paused, error, played }) => !paused && !error && played.length > 0).map(({ src }) => src);
 }
 
 /** A phone-sized browser with a clock, position and network of its own. It notes what no page may ever do. */
@@ -41,6 +57,7 @@ export class Phone {
     });
     context.setDefaultTimeout(PATIENCE_MS);
     await context.clock.install({ time: now });
+    await context.addInitScript(noteSounds);
     return new Phone(context, new URL(origin).origin);
   }
 

@@ -29,6 +29,13 @@ export class Screen {
     await this.#count(thing, 'not show').toBe(0);
   }
 
+  /** Exactly these sounds are playing, by the names of their files. */
+  async hears(...names: string[]): Promise<void> {
+    await expect
+      .poll(() => this.page.evaluate(() => soundsPlaying()), { timeout: PATIENCE_MS })
+      .toEqual(names.map((name) => expect.stringContaining(`/${name}.`)));
+  }
+
   async press(name: Words, role: 'button' | 'tab' | 'checkbox' | 'switch' = 'button'): Promise<void> {
     await this.page.getByRole(role, { name, exact: true }).click();
   }

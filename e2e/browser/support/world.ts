@@ -8,7 +8,7 @@ import { type Screen } from './screen';
 /** Wednesday, 10:00 in Amsterdam. The server's clock stands still, so a slow machine misses no deadline. */
 export const START = Date.parse('2026-03-11T09:00:00Z');
 export const MY_NUMBER = '+31687654321';
-const SECONDS_BETWEEN_CODES = 30;
+export const SECONDS_BETWEEN_CODES = 30;
 
 interface MyPlan extends Pick<VolunteerPlan, 'profile' | 'availability' | 'addresses'> {
   /** Without one, location is refused. */
