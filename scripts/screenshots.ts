@@ -1,62 +1,13 @@
 // Walks a made-up volunteer through every screen of the web build, and photographs each in light and dark.
 // Build first (`npm run build`), then: npx tsx scripts/screenshots.ts
-import { execFileSync } from 'node:child_process';
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { DAY_MS } from '@cpr-alert/core';
-import { addressAt, away, newPhone, REPOSITORY_ROOT, ServerProcess } from '@cpr-alert/testing';
+import { addressAt, away, newPhone, REPOSITORY_ROOT } from '@cpr-alert/testing';
 import { format } from 'date-fns/format';
-import { chromium } from 'playwright-core';
-import sharp from 'sharp';
 
-const ALL = path.join(REPOSITORY_ROOT, 'test-results/screenshots');
-const FOR_README = ['incoming-cpr', 'active-aed', 'timeline', 'aeds', 'passport'];
-const HERE = away(450);
-/** Long enough for a sheet to fade in and a map to draw. */
-const SETTLE_MS = 700;
-
-const server = await ServerProcess.startWithTown();
-const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-const browser = await chromium.launch({ executablePath });
-const context = await browser.newContext({
-  viewport: { width: 360, height: 740 },
-  deviceScaleFactor: 2,
-  timezoneId: 'Europe/Amsterdam',
-  geolocation: { latitude: HERE.lat, longitude: HERE.lng, accuracy: 15 },
-});
-const page = await context.newPage();
-page.setDefaultTimeout(20_000);
-page.on('pageerror', (error) => {
-  console.error(error);
-  process.exitCode = 1;
-});
-
-let taken = 0;
-
-/** Waits for the text, and scrolls to it. */
-async function shoot(name: string, text: string | RegExp): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
-  const number = String(++taken).padStart(2, '0');
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(SETTLE_MS);
-    const picture = await page.screenshot({ path: path.join(ALL, `${colorScheme}-${number}-${name}.png`) });
-    if (colorScheme === 'light' && FOR_README.includes(name)) {
-      await sharp(picture)
-        .resize(480)
-        .png({ palette: true })
-        .toFile(path.join(REPOSITORY_ROOT, `docs/images/${name}.png`));
-    }
-  }
-}
-
-const press = (name: string | RegExp, role: 'button' | 'tab' | 'checkbox' | 'switch' = 'button'): Promise<void> =>
-  page.getByRole(role, { name, exact: true }).first().click();
-
-async function fill(fields: Record<string, string>): Promise<void> {
-  for (const [name, text] of Object.entries(fields)) await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
+import { ALL, browser, context, fill, page, press, server, shoot } from './screenshots-studio';
 
 const daysFromNow = (days: number): string => format(server.now() + days * DAY_MS, 'ddMMyyyy');
 
@@ -303,7 +254,7 @@ try {
   await browse();
   await loseNetwork();
   await leave();
-  console.log(`${taken} screens, light and dark, are in ${ALL}`);
+  console.log(`The screens, light and dark, are in ${ALL}`);
 } catch (error) {
   await page.screenshot({ path: path.join(ALL, 'failure.png') });
   throw error;

@@ -1,1 +1,1 @@
-export { StartRedirect as default } from '@/components/shell/root-stack';
+export { UnknownRoute as default } from '@/components/shell/root-stack';

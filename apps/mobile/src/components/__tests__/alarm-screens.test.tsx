@@ -58,10 +58,10 @@ it('shows nothing but the alarm screens over the lock screen', async () => {
   await raise();
 
   const expectOnlyTheAlarm = async () => {
-    expect(router.canGoBack()).toBe(false);
     for (const link of ['/home/more', '/more/addresses', '/no-such-page', '/_sitemap', '/']) {
       await happen(() => router.push(link));
       expect(screen).toHavePathname('/alarm');
+      expect(router.canGoBack()).toBe(false);
     }
     await see(SCENE_ADDRESS);
     expect(screen.queryByText(/Timeline|Profile|Leave without saving/, { includeHiddenElements: true })).toBeNull();

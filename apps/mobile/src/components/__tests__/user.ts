@@ -1,11 +1,19 @@
-import '@shopify/flash-list/jestSetup';
-
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { configure } from '@testing-library/react-native';
-
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { settle } from '../../../test/world';
+
+// Jest lays nothing out. FlashList's own jestSetup would do this, but in 2.0.2 it also removes the list.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 360, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(740),
+    measureFirstChildLayout: box(740),
+    measureItemLayout: box(100),
+  };
+});
 
 configure({ asyncUtilTimeout: 20_000 });
 

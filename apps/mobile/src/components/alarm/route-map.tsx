@@ -26,7 +26,7 @@ export function RouteMap({ route, viaAed }: RouteMapProps): ReactNode {
 
   return (
     <Card className="gap-0 p-0">
-      <MapFrame label={t('alarm.map')} content={content} className="h-52" />
+      <MapFrame isStill label={t('alarm.map')} content={content} className="h-52" />
       <Text variant="meta" className="px-4 py-2">
         {t(viaAed ? 'alarm.straightViaAed' : 'alarm.straight')}
       </Text>

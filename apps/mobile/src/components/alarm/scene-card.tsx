@@ -11,6 +11,9 @@ import { Text } from '@/components/ui/text';
 import { type ColorToken } from '@/lib/theme';
 import { openWalkingRoute } from '@/services/links';
 
+/** Characters. A control room's text can be a whole paragraph, which large type would push off the screen. */
+const LONG_PLACE = 60;
+
 interface StopProps {
   icon: Glyph;
   color: ColorToken;
@@ -28,7 +31,7 @@ function Stop({ icon, color, label, place, note }: StopProps): ReactNode {
           {label}
         </Text>
       </View>
-      <Text variant="subtitle">{place}</Text>
+      <Text variant={place.length > LONG_PLACE ? 'strong' : 'subtitle'}>{place}</Text>
       {note ? <Text variant="secondary">{note}</Text> : null}
     </View>
   );

@@ -1,7 +1,9 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { useBrowserHold } from '@/hooks/use-browser-hold';
 
 import { ConfirmSheet } from './confirm-sheet';
 
@@ -21,6 +23,8 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   usePreventRemove(hasChanges, ({ data }) =>
     mayLeave.current ? navigation.dispatch(data.action) : setHeld(data.action)
   );
+
+  useBrowserHold(hasChanges, () => router.canGoBack() && router.back());
 
   return {
     leave: (navigate) => {

@@ -41,7 +41,7 @@ export function MapSketch({ content, onPressAed }: MapCanvasProps): ReactNode {
             <G key={pin.kind} transform={`translate(${project(pin).x} ${project(pin).y})`}>
               <Circle r={HALO.radius} opacity={HALO.opacity} fill={pinColors(palette)[pin.kind]} />
               <Circle r={9} fill={pinColors(palette)[pin.kind]} {...ring} />
-              <Text y={26} fill={palette.ink} {...LETTERING}>
+              <Text x={16} y={-14} fill={palette.ink} {...LETTERING} textAnchor="start">
                 {pin.label}
               </Text>
             </G>

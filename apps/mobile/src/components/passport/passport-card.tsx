@@ -20,7 +20,7 @@ function Portrait(): ReactNode {
   return (
     <View className="h-24 w-20 items-center justify-center overflow-hidden rounded-lg bg-inset">
       {uri ? (
-        <Image source={{ uri }} alt={t('passport.photo')} style={{ width: '100%', height: '100%' }} />
+        <Image source={{ uri }} accessible aria-label={t('passport.photo')} style={{ width: '100%', height: '100%' }} />
       ) : (
         <Icon as={User} size={40} />
       )}
@@ -33,7 +33,7 @@ function Proof({ volunteerCode }: { volunteerCode: string }): ReactNode {
   const { qrUrl, keepFresh } = usePassportStore();
   useFocusEffect(keepFresh);
   return (
-    <View className="min-h-56 grow items-center justify-center gap-3 border-t border-dashed border-edge/50 p-4">
+    <View className="min-h-56 grow items-center justify-center gap-3 border-t border-line p-4">
       {qrUrl ? (
         <View accessible role="img" aria-label={t('passport.qr')} className="rounded-lg bg-white p-3">
           <QRCode value={qrUrl} size={168} />

@@ -1,6 +1,7 @@
-import { Redirect, Stack } from 'expo-router';
-import { type ReactNode } from 'react';
+import { type Href, Stack, useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 
+import { goBack } from '@/components/common/screen';
 import { LoadingView } from '@/components/common/state-views';
 import { useCallsStore } from '@/stores/calls/store';
 import { useSessionStore } from '@/stores/session/store';
@@ -48,7 +49,18 @@ export function RootStack(): ReactNode {
   );
 }
 
+/** A link to no screen leaves the app where it was. A plain redirect would stack a second copy of it on top. */
+function useLeaveFor(href: Href | null): null {
+  useFocusEffect(useCallback(() => void (href && goBack(href)), [href]));
+  return null;
+}
+
 export function StartRedirect(): ReactNode {
   const phase = usePhase();
-  return phase === 'restoring' ? null : <Redirect href={`/${ROUTES[phase][0]}`} />;
+  return useLeaveFor(phase === 'restoring' ? null : `/${ROUTES[phase][0]}`);
+}
+
+/** The router shows this outside the root layout, where the session is not restored. */
+export function UnknownRoute(): ReactNode {
+  return useLeaveFor('/');
 }
