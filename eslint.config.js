@@ -6,6 +6,7 @@ import jsonc from 'eslint-plugin-jsonc';
 import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import typescript from 'typescript-eslint';
 
+const APP_CODE = 'apps/mobile/**/*.{js,ts,tsx}';
 const TESTS = ['**/__tests__/**', '**/*.test.{ts,tsx}', 'e2e/**', 'apps/mobile/test/**'];
 
 /** Top to bottom: a layer of the app may import only from the layers after it. */
@@ -22,11 +23,13 @@ const forbiddenImports = [
 
 export default defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'data/', 'demo-data/', 'test-results/', 'apps/mobile/{android,ios}/'] },
-  { files: ['apps/mobile/**/*.{js,ts,tsx}'], extends: [expo] },
+  { files: [APP_CODE], extends: [expo] },
+  // Expo's preset brings its own copy of this plugin.
+  { files: ['**/*.{js,ts,tsx}'], ignores: [APP_CODE], plugins: { import: importPlugin } },
   {
     files: ['**/*.{js,ts,tsx}'],
     extends: [typescript.configs.strict],
-    plugins: { import: importPlugin, 'simple-import-sort': simpleImportSort },
+    plugins: { 'simple-import-sort': simpleImportSort },
     settings: {
       'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
       'import/extensions': ['.js', '.ts', '.tsx'],
