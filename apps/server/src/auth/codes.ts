@@ -16,8 +16,15 @@ const LOCK_MS = 60 * SECOND_MS;
 type Attempts = Tables['signInAttempts'];
 
 async function attemptsOf({ db }: Write, phone: string): Promise<Attempts> {
-  const stored = await db.selectFrom('signInAttempts').selectAll().where('phone', '=', phone).executeTakeFirst();
-  return stored ?? { phone, codeHash: null, codeExpiresAt: 0, sentAt: '[]', failures: 0, lockedUntil: 0, touchedAt: 0 };
+  const phoneDigest = sha256(phone);
+  const stored = await db
+    .selectFrom('signInAttempts')
+    .selectAll()
+    .where('phoneDigest', '=', phoneDigest)
+    .executeTakeFirst();
+  return (
+    stored ?? { phoneDigest, codeHash: null, codeExpiresAt: 0, sentAt: '[]', failures: 0, lockedUntil: 0, touchedAt: 0 }
+  );
 }
 
 async function saveAttempts({ db, moment }: Write, attempts: Attempts): Promise<void> {
@@ -25,7 +32,7 @@ async function saveAttempts({ db, moment }: Write, attempts: Attempts): Promise<
   await db
     .insertInto('signInAttempts')
     .values(row)
-    .onConflict((conflict) => conflict.column('phone').doUpdateSet(row))
+    .onConflict((conflict) => conflict.column('phoneDigest').doUpdateSet(row))
     .execute();
 }
 
@@ -72,7 +79,11 @@ export async function redeemCode(write: Write, phone: string, typedCode: string)
   return new HttpError(401, 'wrong_code', 'That code is wrong or has expired.', details);
 }
 
-/** After an hour no limit depends on these rows, and they hold numbers of people who may never have signed up. */
+export async function forgetAttempts({ db }: Write, phone: string): Promise<void> {
+  await db.deleteFrom('signInAttempts').where('phoneDigest', '=', sha256(phone)).execute();
+}
+
+/** After an hour no limit depends on these rows, and they are about people who may never have signed up. */
 export async function forgetOldAttempts({ db, moment }: Write): Promise<void> {
   await db
     .deleteFrom('signInAttempts')

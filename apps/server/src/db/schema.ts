@@ -29,8 +29,11 @@ export interface Tables extends ImportedTables {
   counter: { revision: number; lastMessageId: number };
   secrets: { name: string; value: string };
 
+  /** Personal data, as padded JSON. Write it only through `writeSlot`. */
+  slots: { id: number; content: Json };
+
   signInAttempts: {
-    phone: string;
+    phoneDigest: string;
     codeHash: string | null;
     codeExpiresAt: Instant;
     /** When each of the last hour's codes was sent. */
@@ -43,12 +46,13 @@ export interface Tables extends ImportedTables {
 
   volunteers: {
     id: string;
-    phone: string;
+    detailsSlot: number;
+    phoneTail: string;
+    photoSlot: number | null;
+    /** Null while they have no photo. */
+    photoRevision: number | null;
     volunteerCode: string;
     createdAt: Instant;
-    firstName: string | null;
-    lastName: string | null;
-    birthDate: CalendarDate | null;
     cprCertDate: CalendarDate | null;
     /** When they registered, and so gave consent. */
     registeredAt: Instant | null;
@@ -58,20 +62,6 @@ export interface Tables extends ImportedTables {
     /** The municipality of their first address. */
     region: string | null;
   };
-  addresses: {
-    id: string;
-    volunteerId: string;
-    /** Orders a volunteer's addresses, oldest first. */
-    revision: number;
-    label: string;
-    street: string;
-    postcode: string;
-    city: string;
-    lat: number;
-    lng: number;
-    place: string;
-    region: string;
-  };
   devices: {
     volunteerId: string;
     tokenHash: string;
@@ -80,7 +70,6 @@ export interface Tables extends ImportedTables {
     locationMode: LocationMode;
     notificationsAllowed: Flag;
   };
-  photos: { volunteerId: string; revision: number; jpeg: Buffer };
 
   /** All that selection needs of a volunteer, in one row that every node follows by its revision. */
   roster: {
@@ -105,7 +94,7 @@ export interface Tables extends ImportedTables {
     requiredAed: number;
     state: AlarmState;
     closeReason: CloseReason | null;
-    round: number;
+    latestRound: number;
     leftOut: Json;
     /** The AEDs on offer, copied so that an import cannot take one away mid-alarm. */
     aeds: Json;

@@ -44,7 +44,7 @@ function toRecipientRow(alarm: Alarm, recipient: Recipient): RecipientRow {
 }
 
 export function toRecord(row: AlarmRow, recipients: readonly RecipientRow[]): AlarmRecord {
-  const { id, createdAt, requiredCpr, requiredAed, state, closeReason, round } = row;
+  const { id, createdAt, requiredCpr, requiredAed, state, closeReason, latestRound: round } = row;
   const alarm: Alarm = {
     id,
     createdAt,
@@ -76,7 +76,7 @@ export async function writeAlarm(db: Db, { alarm, incidentId, victimAddressText,
   const changing = {
     state,
     closeReason,
-    round,
+    latestRound: round,
     leftOut: JSON.stringify(alarm.leftOut),
     aeds: JSON.stringify(state === 'closed' ? [] : aeds),
     dueAt: nextDeadline(alarm),

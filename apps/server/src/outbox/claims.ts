@@ -4,6 +4,7 @@ import { type SelectQueryBuilder } from 'kysely';
 import { chunks } from '@/db/chunks';
 import { type Db, type Tables } from '@/db/schema';
 import { type Write } from '@/db/store';
+import { parseDetails } from '@/volunteers/details';
 
 /** Longer than a send may take, so another node takes a message over only from one that has died. */
 const LEASE_MS = 10 * SECOND_MS;
@@ -65,9 +66,10 @@ export async function claimDue(write: Write): Promise<Claimed[]> {
       join.onRef('recipients.alarmId', '=', 'outbox.alarmId').onRef('recipients.volunteerId', '=', 'outbox.volunteerId')
     )
     .innerJoin('volunteers', 'volunteers.id', 'outbox.volunteerId')
+    .innerJoin('slots', 'slots.id', 'detailsSlot')
     .leftJoin('devices', 'devices.volunteerId', 'outbox.volunteerId')
     .selectAll('outbox')
-    .select(['recipients.round as currentRound', 'response', 'phone', 'pausedUntil', 'platform', 'pushToken'])
+    .select(['recipients.round as currentRound', 'response', 'content', 'pausedUntil', 'platform', 'pushToken'])
     .orderBy('outbox.dueAt')
     .orderBy('outbox.id')
     .limit(CLAIMED_AT_ONCE)
@@ -79,7 +81,7 @@ export async function claimDue(write: Write): Promise<Claimed[]> {
     const isTrue = isStillTrue(message, { round: message.currentRound, response: message.response }, moment.now);
     const isWanted = message.kind === 'close' || !isPaused(message, moment);
     const hasDestination = message.channel !== 'push' || message.pushToken !== null;
-    if (isTrue && isWanted && hasDestination) claimed.push(message);
+    if (isTrue && isWanted && hasDestination) claimed.push({ ...message, phone: parseDetails(message.content).phone });
     else dropped.push(message.id);
   }
 

@@ -1,13 +1,10 @@
-import { type CalendarDate, certificateValidThrough } from '@cpr-alert/core';
+import { type CalendarDate, certificateValidThrough, type Profile } from '@cpr-alert/core';
 
 import { type Html, html } from '@/http/page';
 
-export interface Holder {
-  readonly firstName: string | null;
-  readonly lastName: string | null;
-  readonly volunteerCode: string;
-  readonly cprCertDate: CalendarDate | null;
-  readonly jpeg: Buffer | null;
+export interface Holder extends Profile {
+  /** A JPEG in base64. */
+  readonly photo: string | null;
 }
 
 const longDate = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
@@ -24,14 +21,13 @@ export function notValidPage(why: string): Html {
 export function checkPage(holder: Holder | undefined, today: CalendarDate): Html {
   if (!holder?.cprCertDate) return notValidPage('This code does not belong to a registered volunteer.');
 
-  const { firstName, lastName, volunteerCode, cprCertDate, jpeg } = holder;
+  const { firstName, lastName, volunteerCode, cprCertDate, photo } = holder;
   const lastDay = certificateValidThrough(cprCertDate);
   const isCertified = today <= lastDay;
   const verdict = isCertified
     ? html`<h1 class="good">Valid CPR volunteer</h1>`
     : notValidPage("This volunteer's CPR certificate has expired.");
-  return html`${verdict}
-    ${jpeg && html`<img alt="The volunteer's photo" src="data:image/jpeg;base64,${jpeg.toString('base64')}" />`}
+  return html`${verdict} ${photo && html`<img alt="The volunteer's photo" src="data:image/jpeg;base64,${photo}" />`}
     <dl>
       <dt>Name</dt>
       <dd>${firstName} ${lastName}</dd>

@@ -7,6 +7,7 @@ import { HttpError } from '@/http/errors';
 import { type Services } from '@/services';
 import { readProfile } from '@/volunteers/profile';
 
+import { readPhoto, savePhoto } from './photos';
 import { photoTooLarge, toPortrait } from './portrait';
 
 /** Base64 takes a third more, and some encoders add line breaks. */
@@ -15,22 +16,17 @@ const UPLOAD_LIMIT_BYTES = 1.5 * MAX_PHOTO_BYTES;
 export function photoRoutes(api: Api, { db, store }: Services): void {
   const replacePhoto = (session: Session, jpeg: Buffer | null): Promise<Profile> =>
     writeAs(store, session, async (write) => {
-      const { volunteerId } = session;
-      await write.db.deleteFrom('photos').where('volunteerId', '=', volunteerId).execute();
-      if (jpeg) await write.db.insertInto('photos').values({ volunteerId, revision: write.revision, jpeg }).execute();
-      return readProfile(write.db, volunteerId, write.moment);
+      await savePhoto(write, session.volunteerId, jpeg);
+      return readProfile(write.db, session.volunteerId, write.moment);
     });
 
   api.get(
     '/profile/photo',
     { schema: { summary: 'Read your passport photo', response: { 200: photoSchema } } },
     async ({ session }) => {
-      const { jpeg } = await db
-        .selectFrom('photos')
-        .select('jpeg')
-        .where('volunteerId', '=', session.volunteerId)
-        .executeTakeFirstOrThrow(() => new HttpError(404, 'no_photo', 'You have no photo.'));
-      return { base64: jpeg.toString('base64') };
+      const base64 = await readPhoto(db, session.volunteerId);
+      if (!base64) throw new HttpError(404, 'no_photo', 'You have no photo.');
+      return { base64 };
     }
   );
 

@@ -8,6 +8,7 @@ import { type Services } from '@/services';
 import { readProfile } from '@/volunteers/profile';
 
 import { checkPage, notValidPage } from './check-page';
+import { readPhoto } from './photos';
 import { claimOf, passportToken, TOKEN_LIFETIME_MS } from './token';
 
 const SCAN_AGAIN = 'Ask the volunteer to open the passport in the app, and scan it again.';
@@ -40,19 +41,19 @@ export function checkPageRoutes(api: Api, { db, store, sign }: Services): void {
     '/check/:token',
     { schema: { summary: "The page behind a passport's QR code", params: z.object({ token: z.string() }) } },
     async ({ params }, reply) => {
-      const { now, date } = store.moment();
+      const moment = store.moment();
       const claim = claimOf(sign, params.token);
       if (!claim) return sendPage(reply.code(404), notValidPage(`This server did not make this code. ${SCAN_AGAIN}`));
-      if (now >= claim.validUntil)
+      if (moment.now >= claim.validUntil)
         return sendPage(reply.code(410), notValidPage(`This code is too old. ${SCAN_AGAIN}`));
 
-      const holder = await db
+      const found = await db
         .selectFrom('volunteers')
-        .leftJoin('photos', 'photos.volunteerId', 'volunteers.id')
-        .select(['firstName', 'lastName', 'volunteerCode', 'cprCertDate', 'jpeg'])
+        .select('id')
         .where('volunteerCode', '=', claim.volunteerCode)
         .executeTakeFirst();
-      return sendPage(reply.code(holder ? 200 : 404), checkPage(holder, date));
+      const holder = found && { ...(await readProfile(db, found.id, moment)), photo: await readPhoto(db, found.id) };
+      return sendPage(reply.code(holder ? 200 : 404), checkPage(holder, moment.date));
     }
   );
 }

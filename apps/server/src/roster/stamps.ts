@@ -3,6 +3,7 @@ import { type AvailabilityBlock, type Fix, standingOf } from '@cpr-alert/core';
 import { chunks } from '@/db/chunks';
 import { type Write } from '@/db/store';
 import { takeIncoming } from '@/db/upsert';
+import { parseDetails } from '@/volunteers/details';
 
 import { encodeFacts } from './facts';
 
@@ -12,11 +13,13 @@ const NO_FIX = { fixLat: null, fixLng: null, fixAt: null };
 export async function stampVolunteer({ db, revision }: Write, volunteerId: string): Promise<void> {
   const volunteer = await db
     .selectFrom('volunteers')
+    .innerJoin('slots', 'slots.id', 'detailsSlot')
     .leftJoin('devices', 'devices.volunteerId', 'volunteers.id')
     .leftJoin('recipients', (join) =>
       join.onRef('recipients.volunteerId', '=', 'volunteers.id').on((is) => is('engaged', '=', is.lit(1)))
     )
-    .select(['cprCertDate', 'pausedUntil', 'availableNow', 'blocks', 'locationMode', 'notificationsAllowed', 'engaged'])
+    .select(['content', 'cprCertDate', 'pausedUntil', 'availableNow', 'blocks'])
+    .select(['locationMode', 'notificationsAllowed', 'engaged'])
     .where('volunteers.id', '=', volunteerId)
     .executeTakeFirst();
 
@@ -29,7 +32,7 @@ export async function stampVolunteer({ db, revision }: Write, volunteerId: strin
     }),
     pushable: volunteer.notificationsAllowed === 1,
     sharesLocation: volunteer.locationMode !== 'none',
-    addresses: await db.selectFrom('addresses').select(['lat', 'lng']).where('volunteerId', '=', volunteerId).execute(),
+    addresses: parseDetails(volunteer.content).addresses,
   };
 
   const stamp = {

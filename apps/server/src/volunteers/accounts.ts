@@ -1,11 +1,14 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { type Instant } from '@cpr-alert/core';
-
+import { forgetAttempts } from '@/auth/codes';
+import { type Db, type Tables } from '@/db/schema';
+import { eraseSlot, writeSlot } from '@/db/slots';
 import { type Write } from '@/db/store';
 import { leaveAlarms } from '@/dispatch/answers';
 import { stampVolunteer } from '@/roster/stamps';
 import { type Services } from '@/services';
+
+import { type Details, parseDetails, phoneTail, readDetails } from './details';
 
 /** Without 0, 1, I, L and O, so that the code can be read out on scene. */
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -15,25 +18,47 @@ function newVolunteerCode(): string {
   return `${group()}-${group()}`;
 }
 
-export async function findOrCreateVolunteer(
-  write: Write,
-  phone: string
-): Promise<{ id: string; registeredAt: Instant | null }> {
-  const { db, moment } = write;
-  const known = await db
+type Account = Pick<Tables['volunteers'], 'id' | 'registeredAt'>;
+
+export async function findVolunteer(db: Db, phone: string): Promise<Account | undefined> {
+  const alike = await db
     .selectFrom('volunteers')
-    .select(['id', 'registeredAt'])
-    .where('phone', '=', phone)
-    .executeTakeFirst();
+    .innerJoin('slots', 'slots.id', 'detailsSlot')
+    .select(['volunteers.id', 'registeredAt', 'content'])
+    .where('phoneTail', '=', phoneTail(phone))
+    .execute();
+  return alike.find(({ content }) => parseDetails(content).phone === phone);
+}
+
+/** The lock is what keeps a number from getting two accounts. */
+export async function findOrCreateVolunteer(write: Write, phone: string): Promise<Account> {
+  const { db, moment } = write;
+  const known = await findVolunteer(db, phone);
   if (known) return known;
 
   const id = randomUUID();
+  const details: Details = { phone, firstName: null, lastName: null, birthDate: null, addresses: [] };
+  const detailsSlot = await writeSlot(db, null, details);
   await db
     .insertInto('volunteers')
-    .values({ id, phone, volunteerCode: newVolunteerCode(), createdAt: moment.now })
+    .values({ id, detailsSlot, phoneTail: phoneTail(phone), volunteerCode: newVolunteerCode(), createdAt: moment.now })
     .execute();
   await stampVolunteer(write, id);
   return { id, registeredAt: null };
+}
+
+/** Removes the person, with their device and sessions, and leaves their calls as they are. */
+export async function eraseVolunteer(write: Write, volunteerId: string): Promise<void> {
+  const { db } = write;
+  await forgetAttempts(write, (await readDetails(db, volunteerId)).phone);
+  const { detailsSlot, photoSlot } = await db
+    .deleteFrom('volunteers')
+    .where('id', '=', volunteerId)
+    .returning(['detailsSlot', 'photoSlot'])
+    .executeTakeFirstOrThrow();
+  await eraseSlot(db, detailsSlot);
+  await eraseSlot(db, photoSlot);
+  await stampVolunteer(write, volunteerId);
 }
 
 /** Each of their recipient rows gets an id of its own, so the rows lead neither to a person nor to each other. */
@@ -55,13 +80,5 @@ export async function deleteAccount(services: Services, write: Write, volunteerI
   await anonymiseCalls(write, volunteerId);
   await db.deleteFrom('outbox').where('volunteerId', '=', volunteerId).execute();
   await db.deleteFrom('pushes').where('volunteerId', '=', volunteerId).execute();
-
-  // Addresses, device, photo and sessions go with this row.
-  const { phone } = await db
-    .deleteFrom('volunteers')
-    .where('id', '=', volunteerId)
-    .returning('phone')
-    .executeTakeFirstOrThrow();
-  await db.deleteFrom('signInAttempts').where('phone', '=', phone).execute();
-  await stampVolunteer(write, volunteerId);
+  await eraseVolunteer(write, volunteerId);
 }

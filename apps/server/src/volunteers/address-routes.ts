@@ -40,7 +40,9 @@ export function addressRoutes(api: Api, { db, store }: Services): void {
     },
     async ({ session, params, body }) => {
       const address = await locate(body);
-      return writeAs(store, session, (write) => changeAddress(write, session.volunteerId, params.id, address));
+      return writeAs(store, session, (write) =>
+        changeAddress(write, session.volunteerId, { ...address, id: params.id })
+      );
     }
   );
 

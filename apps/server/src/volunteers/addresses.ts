@@ -2,67 +2,50 @@ import { randomUUID } from 'node:crypto';
 
 import { type Address, MAX_ADDRESSES } from '@cpr-alert/core';
 
-import { type Db, type Tables } from '@/db/schema';
+import { type Db } from '@/db/schema';
 import { type Write } from '@/db/store';
 import { HttpError } from '@/http/errors';
 import { stampVolunteer } from '@/roster/stamps';
 
-type AddressRow = Tables['addresses'];
-export type GeocodedAddress = Omit<AddressRow, 'id' | 'volunteerId' | 'revision'>;
+import { changeDetails, readDetails, type StoredAddress } from './details';
 
-function unknownAddress(): HttpError {
-  return new HttpError(404, 'unknown_address', 'You have no such address.');
+export type GeocodedAddress = Omit<StoredAddress, 'id'>;
+type Addresses = readonly StoredAddress[];
+
+function indexOf(addresses: Addresses, id: string): number {
+  const index = addresses.findIndex((address) => address.id === id);
+  if (index < 0) throw new HttpError(404, 'unknown_address', 'You have no such address.');
+  return index;
 }
 
-/** Oldest first. */
-export function listAddresses(db: Db, volunteerId: string): Promise<AddressRow[]> {
-  return db.selectFrom('addresses').selectAll().where('volunteerId', '=', volunteerId).orderBy('revision').execute();
-}
-
-async function afterAddressChange(write: Write, volunteerId: string): Promise<void> {
-  const [first] = await listAddresses(write.db, volunteerId);
-  await write.db
-    .updateTable('volunteers')
-    .set({ region: first?.region ?? null })
-    .where('id', '=', volunteerId)
-    .execute();
+async function changeAddresses(
+  write: Write,
+  volunteerId: string,
+  change: (addresses: Addresses) => Addresses
+): Promise<void> {
+  await changeDetails(write, volunteerId, ({ addresses }) => ({ addresses: change(addresses) }));
   await stampVolunteer(write, volunteerId);
 }
 
-export async function addAddress(write: Write, volunteerId: string, address: GeocodedAddress): Promise<Address> {
-  const { db, revision } = write;
-  if ((await listAddresses(db, volunteerId)).length >= MAX_ADDRESSES) {
+/** Oldest first. */
+export async function listAddresses(db: Db, volunteerId: string): Promise<(Address & StoredAddress)[]> {
+  return (await readDetails(db, volunteerId)).addresses.map((address) => ({ ...address, volunteerId }));
+}
+
+export async function addAddress(write: Write, volunteerId: string, geocoded: GeocodedAddress): Promise<Address> {
+  const address = { ...geocoded, id: randomUUID() };
+  await changeAddresses(write, volunteerId, (addresses) => {
+    if (addresses.length < MAX_ADDRESSES) return [...addresses, address];
     throw new HttpError(422, 'too_many_addresses', `You can keep ${MAX_ADDRESSES} addresses. Delete one first.`);
-  }
-  const row = { ...address, id: randomUUID(), volunteerId, revision };
-  await db.insertInto('addresses').values(row).execute();
-  await afterAddressChange(write, volunteerId);
-  return row;
+  });
+  return { ...address, volunteerId };
 }
 
-export async function changeAddress(
-  write: Write,
-  volunteerId: string,
-  id: string,
-  address: GeocodedAddress
-): Promise<Address> {
-  const row = await write.db
-    .updateTable('addresses')
-    .set(address)
-    .where('id', '=', id)
-    .where('volunteerId', '=', volunteerId)
-    .returningAll()
-    .executeTakeFirstOrThrow(unknownAddress);
-  await afterAddressChange(write, volunteerId);
-  return row;
+export async function changeAddress(write: Write, volunteerId: string, address: StoredAddress): Promise<Address> {
+  await changeAddresses(write, volunteerId, (addresses) => addresses.with(indexOf(addresses, address.id), address));
+  return { ...address, volunteerId };
 }
 
-export async function removeAddress(write: Write, volunteerId: string, id: string): Promise<void> {
-  await write.db
-    .deleteFrom('addresses')
-    .where('id', '=', id)
-    .where('volunteerId', '=', volunteerId)
-    .returning('id')
-    .executeTakeFirstOrThrow(unknownAddress);
-  await afterAddressChange(write, volunteerId);
+export function removeAddress(write: Write, volunteerId: string, id: string): Promise<void> {
+  return changeAddresses(write, volunteerId, (addresses) => addresses.toSpliced(indexOf(addresses, id), 1));
 }

@@ -17,6 +17,8 @@ import { type Write } from '@/db/store';
 import { HttpError } from '@/http/errors';
 import { stampVolunteer } from '@/roster/stamps';
 
+import { changeDetails, parseDetails } from './details';
+
 const PROBLEM_MESSAGES: Record<RegistrationProblem['code'], string> = {
   too_young: `You must be at least ${MINIMUM_AGE} years old to volunteer.`,
   certificate_in_future: 'The date of your CPR certificate cannot be in the future.',
@@ -27,16 +29,22 @@ export async function readProfile(db: Db, volunteerId: string, moment: Moment): 
   const row = await db
     .selectFrom('volunteers')
     .leftJoin('devices', 'devices.volunteerId', 'volunteers.id')
-    .leftJoin('photos', 'photos.volunteerId', 'volunteers.id')
-    .select(['id', 'phone', 'firstName', 'lastName', 'birthDate', 'cprCertDate', 'volunteerCode', 'pausedUntil'])
-    .select(['createdAt', 'locationMode', 'photos.revision as photoRevision'])
-    .where('id', '=', volunteerId)
-    .executeTakeFirst();
-  if (!row) throw notSignedIn();
+    .innerJoin('slots', 'slots.id', 'detailsSlot')
+    .select(['content', 'cprCertDate', 'volunteerCode', 'pausedUntil', 'createdAt', 'locationMode', 'photoRevision'])
+    .where('volunteers.id', '=', volunteerId)
+    .executeTakeFirstOrThrow(notSignedIn);
 
-  const { photoRevision, ...profile } = row;
+  const { phone, firstName, lastName, birthDate } = parseDetails(row.content);
+  const { cprCertDate, volunteerCode, pausedUntil, photoRevision } = row;
   return {
-    ...profile,
+    id: volunteerId,
+    phone,
+    firstName,
+    lastName,
+    birthDate,
+    cprCertDate,
+    volunteerCode,
+    pausedUntil,
     photoPath: photoRevision === null ? null : `/profile/photo?v=${photoRevision}`,
     status: statusOf(standingOf({ ...row, availableNow: true, blocks: [] }), moment),
     locationMode: row.locationMode ?? 'none',
@@ -50,12 +58,10 @@ export async function saveProfile(write: Write, volunteerId: string, input: Prof
   if (problem) throw new HttpError(422, problem.code, PROBLEM_MESSAGES[problem.code], { field: problem.field });
 
   const { firstName, lastName, birthDate, cprCertDate } = input;
+  await changeDetails(write, volunteerId, () => ({ firstName, lastName, birthDate }));
   await db
     .updateTable('volunteers')
     .set(({ fn, val }) => ({
-      firstName,
-      lastName,
-      birthDate,
       cprCertDate,
       registeredAt: fn.coalesce('registeredAt', val(moment.now)),
     }))

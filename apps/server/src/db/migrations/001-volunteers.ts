@@ -24,8 +24,14 @@ export async function createVolunteerTables(db: Kysely<unknown>, dialect: StoreD
     .execute();
 
   await schema
+    .createTable('slots')
+    .addColumn('id', 'integer', primaryKey)
+    .addColumn('content', 'text', required)
+    .execute();
+
+  await schema
     .createTable('signInAttempts')
-    .addColumn('phone', 'text', primaryKey)
+    .addColumn('phoneDigest', 'text', primaryKey)
     .addColumn('codeHash', 'text')
     .addColumn('codeExpiresAt', 'bigint', required)
     .addColumn('sentAt', 'text', required)
@@ -37,12 +43,12 @@ export async function createVolunteerTables(db: Kysely<unknown>, dialect: StoreD
   await schema
     .createTable('volunteers')
     .addColumn('id', 'text', primaryKey)
-    .addColumn('phone', 'text', unique)
+    .addColumn('detailsSlot', 'integer', required)
+    .addColumn('phoneTail', 'text', required)
+    .addColumn('photoSlot', 'integer')
+    .addColumn('photoRevision', 'bigint')
     .addColumn('volunteerCode', 'text', unique)
     .addColumn('createdAt', 'bigint', required)
-    .addColumn('firstName', 'text')
-    .addColumn('lastName', 'text')
-    .addColumn('birthDate', 'text')
     .addColumn('cprCertDate', 'text')
     .addColumn('registeredAt', 'bigint')
     .addColumn('pausedUntil', 'text')
@@ -50,6 +56,7 @@ export async function createVolunteerTables(db: Kysely<unknown>, dialect: StoreD
     .addColumn('blocks', 'text', (column) => column.notNull().defaultTo('[]'))
     .addColumn('region', 'text')
     .execute();
+  await schema.createIndex('volunteersByPhoneTail').on('volunteers').column('phoneTail').execute();
   await schema.createIndex('volunteersByRegion').on('volunteers').columns(['region', 'registeredAt']).execute();
 
   await schema
@@ -63,22 +70,6 @@ export async function createVolunteerTables(db: Kysely<unknown>, dialect: StoreD
   await schema.createIndex('sessionsByVolunteer').on('sessions').column('volunteerId').execute();
 
   await schema
-    .createTable('addresses')
-    .addColumn('id', 'text', primaryKey)
-    .addColumn('volunteerId', 'text', owner)
-    .addColumn('revision', 'bigint', required)
-    .addColumn('label', 'text', required)
-    .addColumn('street', 'text', required)
-    .addColumn('postcode', 'text', required)
-    .addColumn('city', 'text', required)
-    .addColumn('lat', 'double precision', required)
-    .addColumn('lng', 'double precision', required)
-    .addColumn('place', 'text', required)
-    .addColumn('region', 'text', required)
-    .execute();
-  await schema.createIndex('addressesByVolunteer').on('addresses').column('volunteerId').execute();
-
-  await schema
     .createTable('devices')
     .addColumn('volunteerId', 'text', (column) => owner(column).primaryKey())
     .addColumn('tokenHash', 'text', required)
@@ -86,13 +77,6 @@ export async function createVolunteerTables(db: Kysely<unknown>, dialect: StoreD
     .addColumn('pushToken', 'text', required)
     .addColumn('locationMode', 'text', required)
     .addColumn('notificationsAllowed', 'smallint', required)
-    .execute();
-
-  await schema
-    .createTable('photos')
-    .addColumn('volunteerId', 'text', (column) => owner(column).primaryKey())
-    .addColumn('revision', 'bigint', required)
-    .addColumn('jpeg', dialect.bytesType, required)
     .execute();
 
   await schema

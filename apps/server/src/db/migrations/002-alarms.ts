@@ -26,13 +26,14 @@ export async function createAlarmTables({ schema }: Kysely<unknown>, dialect: St
     .addColumn('requiredAed', 'integer', required)
     .addColumn('state', 'text', required)
     .addColumn('closeReason', 'text')
-    .addColumn('round', 'integer', required)
+    .addColumn('latestRound', 'integer', required)
     .addColumn('leftOut', 'text', required)
     .addColumn('dueAt', 'bigint')
     .addColumn('firstArrivalAt', 'bigint')
     .addColumn('region', 'text')
     .addColumn('aeds', 'text', required)
     .execute();
+  await schema.createIndex('alarmsByAge').on('alarms').columns(['createdAt', 'id']).execute();
   await schema.createIndex('alarmsByDueTime').on('alarms').column('dueAt').execute();
   await schema.createIndex('alarmsByRegion').on('alarms').columns(['region', 'createdAt', 'firstArrivalAt']).execute();
 
