@@ -15,6 +15,13 @@ export function distanceM(from: Position, to: Position): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+/** Metres from the earth's centre, where a distance needs no trigonometry and the 180th meridian is no edge. */
+export function inSpace({ lat, lng }: Position): { x: number; y: number; z: number } {
+  const [north, east] = [lat * RADIANS_PER_DEGREE, lng * RADIANS_PER_DEGREE];
+  const ring = EARTH_RADIUS_M * Math.cos(north);
+  return { x: ring * Math.cos(east), y: ring * Math.sin(east), z: EARTH_RADIUS_M * Math.sin(north) };
+}
+
 /** The point reached along a great circle. A bearing of 0 is north, 90 is east. */
 export function travel(from: Position, metres: number, bearingDegrees: number): Position {
   const arc = metres / EARTH_RADIUS_M;

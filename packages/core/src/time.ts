@@ -36,12 +36,23 @@ function wallClockOf(timeZone: string): Intl.DateTimeFormat {
   return wallClock;
 }
 
-export function momentAt(now: Instant, timeZone: string): Moment {
+function readWallClock(now: Instant, timeZone: string): Omit<Moment, 'now'> {
   const shown: Partial<Record<Intl.DateTimeFormatPartTypes, string>> = {};
   for (const part of wallClockOf(timeZone).formatToParts(now)) shown[part.type] = part.value;
   const date = `${shown.year}-${shown.month}-${shown.day}`;
   const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
-  return { now, date, weekMinute: daysSinceMonday * MINUTES_PER_DAY + Number(shown.hour) * 60 + Number(shown.minute) };
+  return { date, weekMinute: daysSinceMonday * MINUTES_PER_DAY + Number(shown.hour) * 60 + Number(shown.minute) };
+}
+
+/** Reading the wall clock takes as long as a small selection, and gives the same for a minute. */
+let lastRead = { minute: NaN, timeZone: '', date: '', weekMinute: 0 };
+
+export function momentAt(now: Instant, timeZone: string): Moment {
+  const minute = Math.floor(now / MINUTE_MS);
+  if (minute !== lastRead.minute || timeZone !== lastRead.timeZone) {
+    lastRead = { minute, timeZone, ...readWallClock(now, timeZone) };
+  }
+  return { now, date: lastRead.date, weekMinute: lastRead.weekMinute };
 }
 
 export function toIso(instant: Instant): string {

@@ -1,4 +1,4 @@
-import { type AnswerAction, type Call, callSchema } from '@cpr-alert/core';
+import { type AnswerAction, type Call, callSchema, type CallScope } from '@cpr-alert/core';
 
 import { learnServerTime } from '@/lib/clock';
 
@@ -8,8 +8,8 @@ import { request } from './common/client';
 /** Under the 5 s between two tries of an answer. */
 export const ANSWER_TIMEOUT_MS = 4500;
 
-export async function getCalls(): Promise<Call[]> {
-  const calls = await request(callSchema.array(), { url: '/alarms' });
+export async function getCalls(scope: CallScope): Promise<Call[]> {
+  const calls = await request(callSchema.array(), { url: '/alarms', params: { scope } });
   if (calls[0]) learnServerTime(calls[0].serverTime);
   return calls;
 }

@@ -61,7 +61,8 @@ export class AedCatalog {
 
   openNear(position: Position, radiusM: number, now: Instant): Aed[] {
     const moment = momentAt(now, this.timeZone);
-    return [...this.#grid.near(position, radiusM)]
+    return this.#grid
+      .near(position, radiusM)
       .filter(({ aed, isOpen }) => distanceM(position, aed) <= radiusM && isOpen(moment))
       .map(({ aed }) => aed);
   }

@@ -1,3 +1,4 @@
+import { prepared } from '@/db/prepared';
 import { type Db } from '@/db/schema';
 import { randomSecret, sha256 } from '@/db/secrets';
 import { type Store, type Write } from '@/db/store';
@@ -24,8 +25,12 @@ export async function startSession({ db, revision }: Write, volunteerId: string)
   return token;
 }
 
+const sessionsWith = prepared((db, tokenHash: string) =>
+  db.selectFrom('sessions').selectAll().where('tokenHash', '=', tokenHash)
+);
+
 export async function requireSession(db: Db, tokenHash: string): Promise<Session> {
-  const session = await db.selectFrom('sessions').selectAll().where('tokenHash', '=', tokenHash).executeTakeFirst();
+  const [session] = await sessionsWith(db, tokenHash);
   if (!session) throw notSignedIn();
   if (session.replaced) {
     throw new HttpError(401, 'signed_in_elsewhere', 'You signed in on another phone, so this one was signed out.');

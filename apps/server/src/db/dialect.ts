@@ -14,6 +14,8 @@ export interface StoreDialect {
   announce(transaction: Db): Promise<void>;
   /** Hears other nodes' announcements until the returned function is called. */
   listen(onAnnouncement: () => void): () => Promise<void>;
+  /** Upkeep that would otherwise fall on whichever commit comes next, which may be an alarm's. Call it often. */
+  tidy(db: Db): Promise<void>;
   /** Removes deleted rows' bytes from the files that we own. */
   scrub(db: Db): Promise<void>;
 }
@@ -24,6 +26,10 @@ const storeFailures = new WeakSet<object>();
 export function markStoreFailure<Failure>(error: Failure): Failure {
   if (error instanceof Object) storeFailures.add(error);
   return error;
+}
+
+export function storeOverloaded(): Error {
+  return markStoreFailure(new Error('The database is not keeping up'));
 }
 
 export function isStoreFailure(error: unknown): boolean {

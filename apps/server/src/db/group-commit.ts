@@ -1,5 +1,9 @@
+import { storeOverloaded } from './dialect';
+
 const GROUP_INTERVAL_MS = 10;
-const LARGEST_GROUP = 250;
+const LARGEST_GROUP = 1000;
+/** Seconds of work. Past this, a refusal is kinder than a reply that comes after the phone has given up. */
+const MOST_WAITING = 20_000;
 
 interface Waiting<Item, Result> {
   readonly item: Item;
@@ -17,6 +21,7 @@ export class GroupCommit<Item, Result> {
   constructor(private readonly commit: (items: Item[]) => Promise<Result[]>) {}
 
   add(item: Item): Promise<Result> {
+    if (this.#waiting.length >= MOST_WAITING) return Promise.reject(storeOverloaded());
     return new Promise((resolve, reject) => {
       this.#waiting.push({ item, resolve, reject });
       this.#schedule();

@@ -61,6 +61,7 @@ export function postgresDialect(connectionString: string): StoreDialect {
     clustered: (table) => table,
     announce: async (transaction) => void (await sql`notify ${sql.id(CHANNEL)}`.execute(transaction)),
     listen: (onAnnouncement) => listen(config, onAnnouncement),
+    tidy: () => Promise.resolve(),
     scrub: () => Promise.resolve(),
   };
 }

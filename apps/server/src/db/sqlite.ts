@@ -58,6 +58,8 @@ function connect(file: string): SqliteDatabase {
   connection.pragma('secure_delete = ON');
   connection.pragma('foreign_keys = ON');
   connection.pragma('busy_timeout = 5');
+  // Only a backstop: `tidy` checkpoints between commits.
+  connection.pragma('wal_autocheckpoint = 10000');
 
   // Kysely prepares every query anew, which costs more than running most of ours.
   const statements = new LRUCache<string, Sqlite.Statement>({
@@ -80,6 +82,7 @@ export function sqliteDialect(file: string): StoreDialect {
     clustered: (table) => table.modifyEnd(sql`without rowid`),
     announce: () => Promise.resolve(),
     listen: () => () => Promise.resolve(),
+    tidy: async (db) => void (await sql`pragma wal_checkpoint(passive)`.execute(db)),
 
     // secure_delete zeroes the pages, but their old versions stay in the log until it is truncated.
     async scrub(db) {

@@ -6,10 +6,18 @@ import { type Clock } from '@/clock';
 import { type Roster } from '@/roster/roster';
 
 import { type Database } from './database';
-import { markStoreFailure } from './dialect';
+import { storeOverloaded } from './dialect';
+import { prepared } from './prepared';
 import { type Db } from './schema';
 
 const LONGEST_QUEUE_WAIT_MS = 10_000;
+
+const takeLock = prepared((db) =>
+  db
+    .updateTable('counter')
+    .set({ revision: sql`revision + 1` })
+    .returning('revision')
+);
 
 /** One write, holding the lock. It awaits nothing but its own queries. */
 export interface Write {
@@ -46,9 +54,7 @@ export class Store {
   write<Result>(work: (write: Write) => Promise<Result>, { urgent = false } = {}): Promise<Result> {
     const queuedAt = performance.now();
     const start = (): Promise<Result> =>
-      performance.now() - queuedAt > LONGEST_QUEUE_WAIT_MS
-        ? Promise.reject(markStoreFailure(new Error('The database is not keeping up')))
-        : this.#transact(work);
+      performance.now() - queuedAt > LONGEST_QUEUE_WAIT_MS ? Promise.reject(storeOverloaded()) : this.#transact(work);
     return this.#queue.add(start, { priority: urgent ? 1 : 0 });
   }
 
@@ -67,11 +73,7 @@ export class Store {
     const announceMessages = (): void => void (hasMessages = true);
 
     const result = await this.database.db.transaction().execute(async (db) => {
-      const { revision } = await db
-        .updateTable('counter')
-        .set({ revision: sql`revision + 1` })
-        .returning('revision')
-        .executeTakeFirstOrThrow();
+      const [{ revision }] = (await takeLock(db)) as [{ revision: number }];
       await this.roster.catchUp(db);
       const outcome = await work({ db, revision, moment: this.moment(), roster: this.roster, announceMessages });
       if (hasMessages) await this.database.dialect.announce(db);

@@ -10,7 +10,7 @@ import { unknownAlarm } from './alarm-rows';
 import { answerUrl, holderOf, type LinkHolder } from './answer-link';
 import { answerPage, noticePage } from './answer-page';
 import { applyAnswer } from './answers';
-import { readCall } from './calls';
+import { readCall } from './timeline';
 
 const linkParams = z.object({ token: z.string() });
 

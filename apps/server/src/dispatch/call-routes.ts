@@ -1,4 +1,4 @@
-import { answerInputSchema, type Call, callSchema, refusedAnswerSchema } from '@cpr-alert/core';
+import { answerInputSchema, type Call, callSchema, callsQuerySchema, refusedAnswerSchema } from '@cpr-alert/core';
 import { z } from 'zod';
 
 import { writeAs } from '@/auth/sessions';
@@ -6,7 +6,7 @@ import { type Api, idParams } from '@/http/api';
 import { type Services } from '@/services';
 
 import { applyAnswer } from './answers';
-import { listCalls, readCall } from './calls';
+import { listCalls, listRecentCalls, readCall } from './timeline';
 import { whyNotNeeded } from './wording';
 
 function whyRefused({ response, closeReason, cancelReason }: Call): string {
@@ -19,8 +19,15 @@ function whyRefused({ response, closeReason, cancelReason }: Call): string {
 export function callRoutes(api: Api, services: Services): void {
   api.get(
     '/alarms',
-    { schema: { summary: 'List your latest calls, newest first', response: { 200: z.array(callSchema) } } },
-    ({ session }) => listCalls(services, session.volunteerId)
+    {
+      config: { routine: true },
+      schema: {
+        summary: 'List your latest calls, newest first',
+        querystring: callsQuerySchema,
+        response: { 200: z.array(callSchema) },
+      },
+    },
+    ({ session, query }) => (query.scope === 'recent' ? listRecentCalls : listCalls)(services, session.volunteerId)
   );
 
   api.get(

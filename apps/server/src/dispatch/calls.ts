@@ -12,11 +12,8 @@ import {
 } from '@cpr-alert/core';
 
 import { type Write } from '@/db/store';
-import { type Services } from '@/services';
 
-import { type AlarmRecord, toRecord, unknownAlarm } from './alarm-rows';
-
-const TIMELINE_LENGTH = 200;
+import { type AlarmRecord, unknownAlarm } from './alarm-rows';
 
 type Viewpoint = Pick<Write, 'roster' | 'moment'>;
 
@@ -63,50 +60,4 @@ export function toCall(record: AlarmRecord, volunteerId: string, viewpoint: View
     canAccept: mayAccept(alarm, recipient, { now, busy: viewpoint.roster.get(volunteerId)?.busy ?? false }),
     ...(maySeeScene(alarm, recipient) && sceneFor(record, recipient, viewpoint)),
   };
-}
-
-/**
- * A volunteer's latest calls, newest first, or just the one named. Everyone alerted asks for theirs at the same
- * moment, so of an alarm's other recipients this reads only those on their way.
- */
-export async function listCalls(
-  { db, roster, store }: Services,
-  volunteerId: string,
-  alarmId?: string
-): Promise<Call[]> {
-  const own = await db
-    .selectFrom('recipients')
-    .selectAll()
-    .where('volunteerId', '=', volunteerId)
-    .$if(alarmId !== undefined, (query) => query.where('alarmId', '=', alarmId ?? ''))
-    .orderBy('notifiedAt', 'desc')
-    .limit(TIMELINE_LENGTH)
-    .execute();
-  if (own.length === 0) return [];
-
-  const ids = own.map((row) => row.alarmId);
-  const alarms = new Map(
-    (await db.selectFrom('alarms').selectAll().where('id', 'in', ids).execute()).map((row) => [row.id, row])
-  );
-  const onTheirWay = await db
-    .selectFrom('recipients')
-    .selectAll()
-    .where('alarmId', 'in', ids)
-    .where((is) => is('engaged', '=', is.lit(1)))
-    .where('volunteerId', '!=', volunteerId)
-    .execute();
-  await roster.catchUp(db);
-
-  const viewpoint = { roster, moment: store.moment() };
-  return own.flatMap((row) => {
-    const alarm = alarms.get(row.alarmId);
-    const others = onTheirWay.filter((other) => other.alarmId === row.alarmId);
-    return alarm ? toCall(toRecord(alarm, [row, ...others]), volunteerId, viewpoint) : [];
-  });
-}
-
-export async function readCall(services: Services, volunteerId: string, alarmId: string): Promise<Call> {
-  const [call] = await listCalls(services, volunteerId, alarmId);
-  if (!call) throw unknownAlarm();
-  return call;
 }

@@ -1,4 +1,4 @@
-import { distanceM, EARTH_RADIUS_M, type Position, RADIANS_PER_DEGREE } from '@cpr-alert/core';
+import { distanceM, inSpace, type Position } from '@cpr-alert/core';
 
 import { type Staged } from '@/imports/staging';
 import { nameKey } from '@/imports/words';
@@ -23,13 +23,6 @@ interface OpenPatch {
   readonly region: string;
   /** Latitude and longitude of each point in turn. */
   readonly units: number[];
-}
-
-/** Metres from the earth's centre, where a distance needs no trigonometry and the 180th meridian is no edge. */
-export function inSpace({ lat, lng }: Position): { x: number; y: number; z: number } {
-  const [north, east] = [lat * RADIANS_PER_DEGREE, lng * RADIANS_PER_DEGREE];
-  const ring = EARTH_RADIUS_M * Math.cos(north);
-  return { x: ring * Math.cos(east), y: ring * Math.sin(east), z: EARTH_RADIUS_M * Math.sin(north) };
 }
 
 export function pointsOf(packed: Buffer): Position[] {

@@ -1,10 +1,10 @@
-import { distanceM, type Position } from '@cpr-alert/core';
+import { distanceM, inSpace, type Position } from '@cpr-alert/core';
 import { type Expression, type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 
 import { type Db, type Tables } from '@/db/schema';
 import { publishedIds } from '@/imports/sources';
 
-import { inSpace, pointsOf } from './patches';
+import { pointsOf } from './patches';
 
 const ROUNDING_SLACK_M = 0.001;
 

@@ -18,7 +18,7 @@ import { acknowledge, type Acknowledgement, listPushes } from './inbox';
 export function pushRoutes(api: Api, { db, store, clock, longPolls }: Services): void {
   const acknowledgements = new GroupCommit((group: Acknowledgement[]) =>
     store.write(async (write) => {
-      for (const acknowledgement of group) await acknowledge(write, acknowledgement);
+      await acknowledge(write, group);
       return group;
     })
   );

@@ -33,13 +33,11 @@ export function encodeFacts(facts: Facts): string {
   return JSON.stringify(stored);
 }
 
-export function decodeEntry(id: string, facts: string): RosterEntry {
+export function decodeFacts(facts: string): Facts {
   const [certifiedThrough, pausedUntil, availableNow, busy, pushable, sharesLocation, schedule, addresses] = JSON.parse(
     facts
   ) as StoredFacts;
   return {
-    id,
-    fix: null,
     certifiedThrough,
     pausedUntil,
     availableNow: availableNow === 1,

@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, type Position, RADIANS_PER_DEGREE } from '@cpr-alert/core';
+import { inSpace, type Position } from '@cpr-alert/core';
 
 const CELL_M = 2000;
 /** Cells this far apart share a key, which keeps keys small integers. The distance check tells their points apart. */
@@ -9,15 +9,6 @@ interface Cell<Item> {
   readonly items: Item[];
   /** x, y and z of each item's point in turn, so that a search reads one run of memory. */
   readonly points: number[];
-}
-
-function toPoint({ lat, lng }: Position): [x: number, y: number, z: number] {
-  const fromAxis = EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE);
-  return [
-    fromAxis * Math.cos(lng * RADIANS_PER_DEGREE),
-    fromAxis * Math.sin(lng * RADIANS_PER_DEGREE),
-    EARTH_RADIUS_M * Math.sin(lat * RADIANS_PER_DEGREE),
-  ];
 }
 
 function cellIndex(metres: number): number {
@@ -35,7 +26,7 @@ export class Grid<Item> {
 
   /** An item may be at several positions. */
   add(item: Item, position: Position): void {
-    const [x, y, z] = toPoint(position);
+    const { x, y, z } = inSpace(position);
     const key = cellKey(cellIndex(x), cellIndex(y), cellIndex(z));
     const cell = this.#cells.get(key) ?? { items: [], points: [] };
     if (cell.items.length === 0) this.#cells.set(key, cell);
@@ -44,7 +35,7 @@ export class Grid<Item> {
   }
 
   remove(item: Item, position: Position): void {
-    const [x, y, z] = toPoint(position);
+    const { x, y, z } = inSpace(position);
     const key = cellKey(cellIndex(x), cellIndex(y), cellIndex(z));
     const cell = this.#cells.get(key);
     if (!cell) return;
@@ -58,10 +49,10 @@ export class Grid<Item> {
     }
   }
 
-  /** Every item within the radius, and perhaps some a hair beyond: it measures the chord, which is never longer. */
-  near(centre: Position, radiusM: number): Set<Item> {
-    const found = new Set<Item>();
-    const [x, y, z] = toPoint(centre);
+  /** The item of every point within the radius, and perhaps of some a hair beyond: it measures the chord. */
+  near(centre: Position, radiusM: number): Item[] {
+    const found: Item[] = [];
+    const { x, y, z } = inSpace(centre);
     const reach = radiusM + ROUNDING_SLACK_M;
 
     for (let i = cellIndex(x - reach); i <= cellIndex(x + reach); i++) {
@@ -74,7 +65,7 @@ export class Grid<Item> {
             const dx = (points[3 * index] as number) - x;
             const dy = (points[3 * index + 1] as number) - y;
             const dz = (points[3 * index + 2] as number) - z;
-            if (dx * dx + dy * dy + dz * dz <= reach * reach) found.add(items[index] as Item);
+            if (dx * dx + dy * dy + dz * dz <= reach * reach) found.push(items[index] as Item);
           }
         }
       }

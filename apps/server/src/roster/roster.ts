@@ -1,40 +1,41 @@
-import {
-  ALARM_RADIUS_M,
-  type Fix,
-  type Moment,
-  type Position,
-  type Selection,
-  selectVolunteers,
-} from '@cpr-alert/core';
-import { type CompiledQuery } from 'kysely';
+import { ALARM_RADIUS_M, type Moment, type Position, type Selection, selectVolunteers } from '@cpr-alert/core';
 
+import { prepared } from '@/db/prepared';
 import { type Db, type Tables } from '@/db/schema';
 
-import { decodeEntry, type RosterEntry } from './facts';
+import { Entries, type Seat } from './entries';
+import { decodeFacts, type RosterEntry } from './facts';
 import { Grid } from './grid';
 
-const LOAD_PAGE_ROWS = 2000;
+const LOAD_PAGE_ROWS = 500;
 
-type Row = Tables['roster'];
-type Entry = Omit<RosterEntry, 'fix'> & { fix: Fix | null };
+type Content = Omit<Tables['roster'], 'revision' | 'factsRevision'>;
+
+const rowsSince = prepared((db, revision: number) =>
+  db.selectFrom('roster').selectAll().where('revision', '>', revision)
+);
 
 /**
  * This node's copy of the `roster` table, indexed by place. The database stays the truth:
  * writes go there, and come back here only through `catchUp`, once they are committed.
  */
 export class Roster {
-  readonly #entries = new Map<string, Entry>();
-  readonly #grid = new Grid<Entry>();
+  readonly #seats = new Map<string, Seat>();
+  readonly #entries = new Entries();
+  readonly #grid = new Grid<Seat>();
   #revision = 0;
-  #changesQuery: CompiledQuery<Row> | undefined;
 
   async load(db: Db): Promise<void> {
     // Whatever changes while the pages are read has a later revision, so the catch-up reads it again.
     const { revision } = await db.selectFrom('counter').select('revision').executeTakeFirstOrThrow();
-    const pages = db.selectFrom('roster').selectAll().orderBy('volunteerId').limit(LOAD_PAGE_ROWS);
+    const pages = db
+      .selectFrom('roster')
+      .select(['volunteerId', 'facts', 'fixLat', 'fixLng', 'fixAt'])
+      .orderBy('volunteerId')
+      .limit(LOAD_PAGE_ROWS);
     for (let after: string | undefined = ''; after !== undefined;) {
-      const rows: Row[] = await pages.where('volunteerId', '>', after).execute();
-      for (const row of rows) this.#apply(row);
+      const rows: Content[] = await pages.where('volunteerId', '>', after).execute();
+      for (const row of rows) this.#apply(row, true);
       after = rows.at(-1)?.volunteerId;
     }
     this.#revision = revision;
@@ -42,49 +43,50 @@ export class Roster {
   }
 
   async catchUp(db: Db): Promise<void> {
-    this.#changesQuery ??= db.selectFrom('roster').selectAll().where('revision', '>', 0).compile();
-    const { rows } = await db.executeQuery<Row>({ ...this.#changesQuery, parameters: [this.#revision] });
+    const rows = await rowsSince(db, this.#revision);
 
     // Another catch-up may have overtaken this one, and its rows are the newer.
     const known = this.#revision;
     for (const row of rows) {
       if (row.revision <= known) continue;
-      this.#apply(row, row.factsRevision <= known);
+      this.#apply(row, row.factsRevision > known);
       this.#revision = Math.max(this.#revision, row.revision);
     }
   }
 
   select(victim: Position, moment: Moment): Selection {
-    return selectVolunteers(this.#grid.near(victim, ALARM_RADIUS_M), victim, moment);
+    return selectVolunteers(this.#entries.readDistinct(this.#grid.near(victim, ALARM_RADIUS_M)), victim, moment);
   }
 
   get(volunteerId: string): RosterEntry | undefined {
-    return this.#entries.get(volunteerId);
+    const seat = this.#seats.get(volunteerId);
+    return seat === undefined ? undefined : this.#entries.read(seat);
   }
 
-  entries(): Iterable<RosterEntry> {
-    return this.#entries.values();
+  *entries(): Iterable<RosterEntry> {
+    for (const seat of this.#seats.values()) yield this.#entries.read(seat);
   }
 
-  #apply({ volunteerId, facts, fixLat, fixLng, fixAt }: Row, onlyFixChanged = false): void {
-    const entry = onlyFixChanged ? this.#entries.get(volunteerId) : this.#replace(volunteerId, facts);
-    if (!entry) return;
-    if (entry.fix) this.#grid.remove(entry, entry.fix);
-    entry.fix = fixLat === null || fixLng === null || fixAt === null ? null : { lat: fixLat, lng: fixLng, at: fixAt };
-    if (entry.fix) this.#grid.add(entry, entry.fix);
-  }
-
-  #replace(volunteerId: string, facts: string | null): Entry | undefined {
-    const old = this.#entries.get(volunteerId);
-    if (old) {
-      for (const position of old.fix ? [old.fix, ...old.addresses] : old.addresses) this.#grid.remove(old, position);
-      this.#entries.delete(volunteerId);
+  #apply({ volunteerId, facts, fixLat: lat, fixLng: lng, fixAt: at }: Content, factsChanged: boolean): void {
+    let seat = this.#seats.get(volunteerId);
+    if (seat !== undefined) {
+      const old = this.#entries.read(seat);
+      if (old.fix) this.#grid.remove(seat, old.fix);
+      if (factsChanged) for (const address of old.addresses) this.#grid.remove(seat, address);
     }
-    if (facts === null) return undefined;
+    if (facts === null) {
+      this.#seats.delete(volunteerId);
+      return;
+    }
 
-    const entry = decodeEntry(volunteerId, facts);
-    for (const address of entry.addresses) this.#grid.add(entry, address);
-    this.#entries.set(volunteerId, entry);
-    return entry;
+    if (seat === undefined) this.#seats.set(volunteerId, (seat = this.#entries.add()));
+    if (factsChanged) {
+      const decoded = decodeFacts(facts);
+      this.#entries.setFacts(seat, volunteerId, decoded);
+      for (const address of decoded.addresses) this.#grid.add(seat, address);
+    }
+    const fix = lat === null || lng === null || at === null ? null : { lat, lng, at };
+    this.#entries.setFix(seat, fix);
+    if (fix) this.#grid.add(seat, fix);
   }
 }

@@ -38,6 +38,11 @@ export const callSchema = z.object({
 });
 export type Call = z.infer<typeof callSchema>;
 
+export const callsQuerySchema = z.object({
+  scope: z.enum(['all', 'recent']).default('all').describe('`recent` is the alarms of the last hour'),
+});
+export type CallScope = z.infer<typeof callsQuerySchema>['scope'];
+
 export const answerInputSchema = z.object({ action: z.enum(ANSWER_ACTIONS) });
 
 /** The 409 of an answer: the error, beside the call as it stands. */

@@ -1,4 +1,4 @@
-import { type AnswerAction, type Call } from '@cpr-alert/core';
+import { type AnswerAction, type Call, type CallScope } from '@cpr-alert/core';
 
 import { ANSWER_TIMEOUT_MS, getCalls, postAnswer } from '@/api/calls';
 import { toApiError } from '@/api/common/api-error';
@@ -66,7 +66,7 @@ export const useCallsStore = createAccountStore<CallsState>((set, get) => ({
 
   async refresh() {
     set({ isLoading: true });
-    const error = await fetchCalls().then(() => null, toApiError);
+    const error = await fetchCalls('all').then(() => null, toApiError);
     if (error?.code !== 'session_ended') set({ error, isLoading: false });
   },
   answer(callId, action) {
@@ -103,15 +103,27 @@ let answersReplied = 0;
 let lastTicket = 0;
 let keptTicket = 0;
 
+function merged(newer: Call[], older: Call[]): Call[] {
+  return [...newer, ...older.filter(({ id }) => !newer.some((call) => call.id === id))];
+}
+
+/** Everyone alerted asks at once, so a phone that has its timeline asks only for what can have changed. */
+function neededScope(): CallScope {
+  return useCallsStore.getState().fetchedAt === null ? 'all' : 'recent';
+}
+
 /** Rejects if the server cannot be reached. A slow list never undoes a newer list or an answer. */
-export async function fetchCalls(): Promise<void> {
+export async function fetchCalls(scope: CallScope = neededScope()): Promise<void> {
   const ticket = ++lastTicket;
   const repliedBefore = answersReplied;
-  const calls = await getCalls();
-  if (answersReplied !== repliedBefore) return fetchCalls();
-  if (ticket < keptTicket) return;
-  keptTicket = ticket;
-  record((ledger) => withFetched(ledger, calls, serverNow()));
+  const fetched = await getCalls(scope);
+  if (answersReplied !== repliedBefore) return fetchCalls(scope);
+  const isOvertaken = ticket < keptTicket;
+  keptTicket = Math.max(ticket, keptTicket);
+  record((ledger) => {
+    const calls = isOvertaken ? merged(ledger.calls, fetched) : merged(fetched, scope === 'all' ? [] : ledger.calls);
+    return withFetched(ledger, calls, serverNow());
+  });
   if (useCallsStore.getState().error) useCallsStore.setState({ error: null });
 }
 

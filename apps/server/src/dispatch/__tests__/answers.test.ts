@@ -170,6 +170,17 @@ test('at 45 minutes the alarm closes for good, and frees whoever went', async ()
   expect(await volunteer.timeline()).toMatchObject([{ id: next.id, response: 'none' }, { id: alarm.id }]);
 });
 
+test('the recent calls are those of the last hour', async () => {
+  const { story, alarm, volunteers } = await alarmFor([100]);
+  const recent = () => volunteers[0].call('GET', '/alarms?scope=recent');
+
+  await story.advance(3599);
+  expect(await recent()).toMatchObject([{ id: alarm.id, state: 'closed' }]);
+  await story.advance(1);
+  expect(await recent()).toEqual([]);
+  expect(await volunteers[0].timeline()).toHaveLength(1);
+});
+
 test("the victim's whereabouts are shown only to those who may still go, and only to recipients", async () => {
   const { story, alarm, volunteers } = await alarmFor([100, 200]);
   const [goes, declines] = volunteers;
