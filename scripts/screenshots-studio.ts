@@ -1,10 +1,11 @@
 // The server, the browser and the camera behind screenshots.ts.
-import { execFileSync } from 'node:child_process';
+
 import path from 'node:path';
 
 import { away, REPOSITORY_ROOT, ServerProcess } from '@cpr-alert/testing';
-import { chromium } from 'playwright-core';
 import sharp from 'sharp';
+
+import { launchChromium } from '../e2e/browser/support/chromium';
 
 export const ALL = path.join(REPOSITORY_ROOT, 'test-results/screenshots');
 const FOR_README = ['incoming-cpr', 'active-aed', 'timeline', 'aeds', 'passport'];
@@ -13,8 +14,7 @@ const HERE = away(450);
 const SETTLE_MS = 700;
 
 export const server = await ServerProcess.startWithTown();
-const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-export const browser = await chromium.launch({ executablePath });
+export const browser = await launchChromium();
 export const context = await browser.newContext({
   viewport: { width: 360, height: 740 },
   deviceScaleFactor: 2,

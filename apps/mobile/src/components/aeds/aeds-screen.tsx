@@ -21,6 +21,8 @@ import { AedSheet } from './aed-sheet';
 
 /** The map opens on this many of the nearest. */
 const AEDS_IN_FRAME = 6;
+/** From outside the region, a frame around both the volunteer and the AEDs would show neither. */
+const OUT_OF_REGION_M = 20_000;
 
 interface AedMapProps {
   origin: AedOrigin;
@@ -32,7 +34,9 @@ function AedMap({ origin, aeds, onPressAed }: AedMapProps): ReactNode {
   const { t } = useTranslation();
   const content = useMemo(
     (): MapContent => ({
-      frame: [origin, ...aeds.slice(0, AEDS_IN_FRAME)],
+      frame: aeds.some(({ distanceM }) => distanceM < OUT_OF_REGION_M)
+        ? [origin, ...aeds.slice(0, AEDS_IN_FRAME)]
+        : aeds,
       aeds,
       pins: [{ ...origin, kind: 'self', label: t(`map.${origin.source}`) }],
       route: [],

@@ -12,7 +12,8 @@ import {
 import type { Feature } from 'geojson';
 import { type ComponentRef, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 
-import { useIsDark, usePalette } from '@/lib/theme';
+import { usePalette } from '@/lib/theme';
+import { useIsDark } from '@/lib/theme-scheme';
 
 import { boundsOf, CLUSTER_RADIUS, FRAME_PADDING, HALO, type MapCanvasProps, sourcesOf } from './map-content';
 

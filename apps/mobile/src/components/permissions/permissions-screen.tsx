@@ -94,7 +94,8 @@ function PlatformCards(): ReactNode {
 
 export function PermissionsScreen({ inSetup = false }: SetupProps): ReactNode {
   const { t } = useTranslation();
-  const { isKnown, smsOnly, refresh } = usePermissionsStore();
+  const { isKnown, smsOnly, location, notifications, refresh } = usePermissionsStore();
+  const isUnasked = location === 'undetermined' && notifications !== 'denied';
   const finishSetup = useSessionStore((state) => state.finishSetup);
   useRefresh(refresh);
 
@@ -108,10 +109,10 @@ export function PermissionsScreen({ inSetup = false }: SetupProps): ReactNode {
         <Body>
           {smsOnly ? (
             <Banner
-              tone="warning"
+              tone={isUnasked ? 'info' : 'warning'}
               icon={MessageSquare}
               title={t('permissions.smsOnly')}
-              detail={t(`permissions.smsOnlyDetail.${PLACE}`)}
+              detail={t(`permissions.smsOnlyDetail.${isUnasked ? 'unasked' : PLACE}`)}
             />
           ) : null}
           <LocationCard />

@@ -11,7 +11,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { i18n } from '@/lib/i18n';
-import { useIsDark, usePalette } from '@/lib/theme';
+import { usePalette } from '@/lib/theme';
+import { useIsDark } from '@/lib/theme-scheme';
 import { startApp } from '@/stores/app/start';
 
 import { RootStack } from './root-stack';

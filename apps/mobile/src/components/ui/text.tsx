@@ -5,15 +5,21 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { type ColorToken, usePalette } from '@/lib/theme';
 
 const VARIANTS = {
-  figure: 'font-inter-bold text-[40px] leading-[48px] tracking-tight text-ink',
-  title: 'font-inter-bold text-[28px] leading-[34px] tracking-tight text-ink',
-  subtitle: 'font-inter-bold text-[22px] leading-[28px] text-ink',
-  heading: 'font-inter-semibold text-lg leading-6 text-ink',
-  strong: 'font-inter-semibold text-base text-ink',
-  body: 'font-inter text-base text-body',
-  label: 'font-inter-semibold text-sm text-ink',
-  secondary: 'font-inter text-sm text-muted',
-  meta: 'font-inter-medium text-xs text-muted',
+  figure: 'font-inter-bold text-[40px] leading-[48px] tracking-tight',
+  title: 'font-inter-bold text-[28px] leading-[34px] tracking-tight',
+  subtitle: 'font-inter-bold text-[22px] leading-[28px]',
+  heading: 'font-inter-semibold text-lg leading-6',
+  strong: 'font-inter-semibold text-base',
+  body: 'font-inter text-base',
+  label: 'font-inter-semibold text-sm',
+  secondary: 'font-inter text-sm',
+  meta: 'font-inter-medium text-xs',
+};
+
+const USUAL_COLORS: Partial<Record<keyof typeof VARIANTS, ColorToken>> = {
+  body: 'body',
+  secondary: 'muted',
+  meta: 'muted',
 };
 
 const textStyle = tva({ variants: { variant: VARIANTS } });
@@ -28,7 +34,7 @@ export function Text({ variant = 'body', color, className, style, ...props }: Te
   return (
     <NativeText
       className={textStyle({ variant, class: className })}
-      style={[color && { color: palette[color] }, style]}
+      style={[{ color: palette[color ?? USUAL_COLORS[variant] ?? 'ink'] }, style]}
       {...props}
     />
   );
