@@ -19,7 +19,6 @@ export interface ReportedFix extends Fix {
 export interface FixHolder extends Standing {
   /** False once the phone has said that location permission is gone. */
   readonly sharesLocation: boolean;
-  readonly fix: Fix | null;
 }
 
 export function isFresh(fix: Pick<Fix, 'at'>, now: Instant): boolean {
@@ -27,13 +26,18 @@ export function isFresh(fix: Pick<Fix, 'at'>, now: Instant): boolean {
 }
 
 /** The fix to keep for this report, or the reason to drop it. */
-export function admitFix(reported: ReportedFix, holder: FixHolder, moment: Moment): Fix | FixRefusal {
+export function admitFix(
+  reported: ReportedFix,
+  stored: Fix | null,
+  holder: FixHolder,
+  moment: Moment
+): Fix | FixRefusal {
   if (reported.accuracyM > WORST_ACCURACY_M) return 'inaccurate';
   if (!isAvailable(holder, moment)) return 'unavailable';
   if (!holder.sharesLocation) return 'location_off';
 
   // A phone whose clock runs ahead must neither stay fresh for longer nor shut out its next fix.
   const at = Math.min(reported.at, moment.now);
-  if (holder.fix && at < Math.min(holder.fix.at, moment.now)) return 'superseded';
+  if (stored && at < Math.min(stored.at, moment.now)) return 'superseded';
   return { lat: reported.lat, lng: reported.lng, at };
 }

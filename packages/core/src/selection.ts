@@ -15,11 +15,8 @@ export interface Candidate extends Standing {
 
 export type LocatedBy = 'fix' | 'address';
 
-export interface Selected {
+export interface Selected extends Whereabouts {
   readonly volunteerId: string;
-  readonly position: Position;
-  readonly locatedBy: LocatedBy;
-  readonly distanceM: number;
   readonly channel: 'push' | 'sms';
 }
 
@@ -32,12 +29,21 @@ export interface Selection {
   readonly leftOut: LeftOut;
 }
 
+export interface Whereabouts {
+  readonly position: Position;
+  readonly locatedBy: LocatedBy;
+  readonly distanceM: number;
+}
+
 /** Where we take a volunteer to be: at their fresh fix, however far that is, else at their nearest address. */
-export function whereabouts({ fix, addresses }: Candidate, victim: Position, now: Instant): Position | undefined {
-  if (fix !== null && isFresh(fix, now)) return fix;
-  let nearest: Position | undefined;
-  for (const address of addresses) {
-    if (!nearest || distanceM(address, victim) < distanceM(nearest, victim)) nearest = address;
+export function whereabouts(candidate: Candidate, victim: Position, now: Instant): Whereabouts | undefined {
+  const { fix } = candidate;
+  if (fix !== null && isFresh(fix, now)) return { position: fix, locatedBy: 'fix', distanceM: distanceM(fix, victim) };
+
+  let nearest: Whereabouts | undefined;
+  for (const position of candidate.addresses) {
+    const metres = distanceM(position, victim);
+    if (!nearest || metres < nearest.distanceM) nearest = { position, locatedBy: 'address', distanceM: metres };
   }
   return nearest;
 }
@@ -50,16 +56,23 @@ export function nearestFirst<Located extends Pick<Selected, 'distanceM' | 'volun
   return a.distanceM - b.distanceM || (a.volunteerId < b.volunteerId ? -1 : 1);
 }
 
+/** Sorting bare numbers first leaves the comparator, which is many times slower, an almost sorted list. */
+function sortNearestFirst(selected: readonly Selected[]): Selected[] {
+  const { length } = selected;
+  const keys = new Float64Array(length);
+  selected.forEach(({ distanceM: metres }, index) => (keys[index] = Math.floor(metres * 1000) * length + index));
+  keys.sort();
+  return selected.map((_, rank) => selected[(keys[rank] as number) % length] as Selected).sort(nearestFirst);
+}
+
 /** Decides who is alerted. `candidates` holds each volunteer once, and may hold any who are out of range. */
 export function selectVolunteers(candidates: Iterable<Candidate>, victim: Position, moment: Moment): Selection {
   const selected: Selected[] = [];
   const leftOut: LeftOut = {};
 
   for (const candidate of candidates) {
-    const position = whereabouts(candidate, victim, moment.now);
-    if (!position) continue;
-    const distance = distanceM(position, victim);
-    if (distance > ALARM_RADIUS_M) continue;
+    const found = whereabouts(candidate, victim, moment.now);
+    if (!found || found.distanceM > ALARM_RADIUS_M) continue;
 
     const reason = whyIneligible(candidate, moment);
     if (reason) {
@@ -67,10 +80,10 @@ export function selectVolunteers(candidates: Iterable<Candidate>, victim: Positi
       continue;
     }
 
-    const locatedBy = position === candidate.fix ? 'fix' : 'address';
+    const { position, locatedBy } = found;
     const channel = locatedBy === 'fix' && candidate.pushable ? 'push' : 'sms';
-    selected.push({ volunteerId: candidate.id, position, locatedBy, distanceM: distance, channel });
+    selected.push({ volunteerId: candidate.id, position, locatedBy, distanceM: found.distanceM, channel });
   }
 
-  return { selected: selected.sort(nearestFirst), leftOut };
+  return { selected: sortNearestFirst(selected), leftOut };
 }

@@ -39,7 +39,7 @@ function wallClockOf(timeZone: string): Intl.DateTimeFormat {
 function readWallClock(now: Instant, timeZone: string): Omit<Moment, 'now'> {
   const shown: Partial<Record<Intl.DateTimeFormatPartTypes, string>> = {};
   for (const part of wallClockOf(timeZone).formatToParts(now)) shown[part.type] = part.value;
-  const date = `${shown.year}-${shown.month}-${shown.day}`;
+  const date = [shown.year, shown.month, shown.day].join('-');
   const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
   return { date, weekMinute: daysSinceMonday * MINUTES_PER_DAY + Number(shown.hour) * 60 + Number(shown.minute) };
 }

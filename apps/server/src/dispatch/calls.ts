@@ -28,7 +28,7 @@ function sceneFor(
   { roster, moment }: Viewpoint
 ): Scene {
   const volunteer = roster.get(recipient.volunteerId);
-  const start = volunteer && whereabouts(volunteer, alarm.victim, moment.now);
+  const start = volunteer && whereabouts(volunteer, alarm.victim, moment.now)?.position;
   const aed = aeds.find(({ id }) => id === recipient.aedId) ?? null;
   const route = [start, aed, alarm.victim].flatMap((stop) => (stop ? { lat: stop.lat, lng: stop.lng } : []));
   return { victimAddressText, victimLat: alarm.victim.lat, victimLng: alarm.victim.lng, aed, route };

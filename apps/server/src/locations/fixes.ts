@@ -29,7 +29,7 @@ export async function storeFixes(write: Write, posts: readonly LocationPost[]): 
   const replies = posts.map(({ session: { tokenHash, volunteerId }, fix }): LocationReply | null => {
     const entry = write.roster.get(volunteerId);
     if (!entry || !live.has(tokenHash)) return null;
-    const outcome = admitFix(fix, { ...entry, fix: admitted.get(volunteerId) ?? entry.fix }, write.moment);
+    const outcome = admitFix(fix, admitted.get(volunteerId) ?? entry.fix, entry, write.moment);
     if (typeof outcome === 'string') return { stored: false, reason: outcome };
     admitted.set(volunteerId, outcome);
     return { stored: true };

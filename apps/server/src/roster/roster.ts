@@ -55,22 +55,22 @@ export class Roster {
   }
 
   select(victim: Position, moment: Moment): Selection {
-    return selectVolunteers(this.#entries.readDistinct(this.#grid.near(victim, ALARM_RADIUS_M)), victim, moment);
+    return selectVolunteers(this.#entries.distinct(this.#grid.near(victim, ALARM_RADIUS_M)), victim, moment);
   }
 
   get(volunteerId: string): RosterEntry | undefined {
     const seat = this.#seats.get(volunteerId);
-    return seat === undefined ? undefined : this.#entries.read(seat);
+    return seat === undefined ? undefined : this.#entries.at(seat);
   }
 
   *entries(): Iterable<RosterEntry> {
-    for (const seat of this.#seats.values()) yield this.#entries.read(seat);
+    for (const seat of this.#seats.values()) yield this.#entries.at(seat);
   }
 
   #apply({ volunteerId, facts, fixLat: lat, fixLng: lng, fixAt: at }: Content, factsChanged: boolean): void {
     let seat = this.#seats.get(volunteerId);
     if (seat !== undefined) {
-      const old = this.#entries.read(seat);
+      const old = this.#entries.at(seat);
       if (old.fix) this.#grid.remove(seat, old.fix);
       if (factsChanged) for (const address of old.addresses) this.#grid.remove(seat, address);
     }
@@ -79,10 +79,10 @@ export class Roster {
       return;
     }
 
-    if (seat === undefined) this.#seats.set(volunteerId, (seat = this.#entries.add()));
+    if (seat === undefined) this.#seats.set(volunteerId, (seat = this.#entries.add(volunteerId)));
     if (factsChanged) {
       const decoded = decodeFacts(facts);
-      this.#entries.setFacts(seat, volunteerId, decoded);
+      this.#entries.setFacts(seat, decoded);
       for (const address of decoded.addresses) this.#grid.add(seat, address);
     }
     const fix = lat === null || lng === null || at === null ? null : { lat, lng, at };

@@ -39,8 +39,14 @@ const offset = fc.record({
 const block = fc
   .tuple(fc.constantFrom(7, 1), fc.subarray([0, 110, 120, 170, 180, 1430, 1440], { minLength: 2, maxLength: 2 }))
   .map(([weekday, [startMinute, endMinute]]) => ({ weekday, startMinute, endMinute }));
+/** Too long to fit in the roster's record. */
+const EVERY_OTHER_MINUTE = Array.from({ length: 100 }, (_, n) => ({
+  weekday: 7,
+  startMinute: 2 * n,
+  endMinute: 2 * n + 1,
+}));
 const availability = fc.record({
-  blocks: fc.array(block, { maxLength: 3 }),
+  blocks: fc.oneof(fc.array(block, { maxLength: 3 }), fc.constant(EVERY_OTHER_MINUTE)),
   availableNow: fc.boolean(),
   pausedUntil: fc.option(fc.constant('2027-03-01'), { freq: 2 }),
 });
