@@ -89,7 +89,7 @@ export async function geocode(db: Db, address: AddressInput): Promise<Geocoded> 
       ? new HttpError(
           422,
           'unknown_postcode',
-          `Postcode ${postcode} was not found. Check that it is complete and right.`
+          `Postcode ${postcode} was not found. Check that it is complete, and in the area that this server covers.`
         )
       : new HttpError(422, 'no_gazetteer', 'This server has no address list yet, so it cannot look up addresses.');
   }
