@@ -32,7 +32,7 @@ export const app = {
     return require('@/stores/reachability/store').useReachabilityStore.getState().reach;
   },
   get calls() {
-    return require('@/stores/calls/store').useCallsStore.getState();
+    return require('@/stores/calls/store').useLedgerStore.getState();
   },
   get metronome() {
     return require('@/stores/metronome/store').useMetronomeStore.getState();

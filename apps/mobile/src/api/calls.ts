@@ -8,7 +8,7 @@ import { request } from './common/client';
 /** Under the 5 s between two tries of an answer. */
 export const ANSWER_TIMEOUT_MS = 4500;
 
-export async function getCalls(scope: CallScope): Promise<Call[]> {
+export async function getOwnAlarms(scope: CallScope): Promise<Call[]> {
   const calls = await request(callSchema.array(), { url: '/alarms', params: { scope } });
   if (calls[0]) learnServerTime(calls[0].serverTime);
   return calls;

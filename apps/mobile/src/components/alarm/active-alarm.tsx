@@ -10,7 +10,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Heading, Text } from '@/components/ui/text';
 import { formatDistance } from '@/lib/format';
 import { type ActiveAlarm } from '@/stores/calls/alarm-view';
-import { useCallsStore } from '@/stores/calls/store';
+import { useLedgerStore } from '@/stores/calls/store';
 
 import { AlarmPage } from './alarm-page';
 import { CprGuide, MetronomeButton } from './cpr-guide';
@@ -20,7 +20,7 @@ import { UndeliveredNotice } from './undelivered-notice';
 
 export function ActiveAlarmScreen({ alarm }: { alarm: ActiveAlarm }): ReactNode {
   const { t } = useTranslation();
-  const { answer, retry } = useCallsStore.getState();
+  const { answer, retry } = useLedgerStore.getState();
   const [showsPassport, setShowsPassport] = useState(false);
   const { call, delivery, hasArrived } = alarm;
 

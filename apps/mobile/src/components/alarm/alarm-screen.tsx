@@ -1,13 +1,13 @@
 import { type ReactNode } from 'react';
 
-import { useCallsStore } from '@/stores/calls/store';
+import { useLedgerStore } from '@/stores/calls/store';
 
 import { ActiveAlarmScreen } from './active-alarm';
 import { EndedAlarmScreen } from './ended-alarm';
 import { IncomingAlarmScreen } from './incoming-alarm';
 
 export function AlarmScreen(): ReactNode {
-  const alarm = useCallsStore((state) => state.alarm);
+  const alarm = useLedgerStore((state) => state.alarm);
   if (!alarm) return null;
   const key = `${alarm.call.id}/${alarm.call.round}`;
   switch (alarm.kind) {

@@ -12,7 +12,7 @@ import { CircleCheck, Footprints, TriangleAlert } from '@/components/ui/icons';
 import { Heading, Text } from '@/components/ui/text';
 import { formatDistance } from '@/lib/format';
 import { type EndedAlarm } from '@/stores/calls/alarm-view';
-import { useCallsStore } from '@/stores/calls/store';
+import { useLedgerStore } from '@/stores/calls/store';
 import { useMetronomeStore } from '@/stores/metronome/store';
 
 import { CprGuide, MetronomeButton } from './cpr-guide';
@@ -44,7 +44,7 @@ function ReturnCountdown({ onDone }: { onDone: () => void }): ReactNode {
 export function EndedAlarmScreen({ alarm }: { alarm: EndedAlarm }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { answer, dismiss } = useCallsStore.getState();
+  const { answer, dismiss } = useLedgerStore.getState();
   const isBeating = useMetronomeStore((state) => state.isRunning);
   const { call, reason, canStillGo } = alarm;
   const isWarning = reason === 'unsafe_scene' || reason === 'not_delivered';

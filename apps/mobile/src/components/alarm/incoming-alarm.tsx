@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Siren } from '@/components/ui/icons';
 import { Heading, Text } from '@/components/ui/text';
 import { formatDistance } from '@/lib/format';
-import { useCallsStore } from '@/stores/calls/store';
+import { useLedgerStore } from '@/stores/calls/store';
 
 import { AlarmPage } from './alarm-page';
 import { Countdown } from './countdown';
@@ -16,7 +16,7 @@ import { SceneCard } from './scene-card';
 
 export function IncomingAlarmScreen({ call }: { call: Call }): ReactNode {
   const { t } = useTranslation();
-  const answer = useCallsStore((state) => state.answer);
+  const answer = useLedgerStore((state) => state.answer);
   return (
     <AlarmPage
       header={

@@ -3,7 +3,7 @@ import { type ReactNode, useCallback } from 'react';
 
 import { goBack } from '@/components/common/screen';
 import { LoadingView } from '@/components/common/state-views';
-import { useCallsStore } from '@/stores/calls/store';
+import { useLedgerStore } from '@/stores/calls/store';
 import { useSessionStore } from '@/stores/session/store';
 
 /** The routes that exist in each phase of the app; the first is where the phase begins. */
@@ -26,7 +26,7 @@ const ROUTES = {
 
 function usePhase(): keyof typeof ROUTES | 'restoring' {
   const status = useSessionStore((state) => state.status);
-  return useCallsStore((state) => state.alarm !== null) ? 'alarm' : status;
+  return useLedgerStore((state) => state.alarm !== null) ? 'alarm' : status;
 }
 
 /**

@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/card';
 import { Search } from '@/components/ui/icons';
 import { Text } from '@/components/ui/text';
 import { formatDistance, formatInstant } from '@/lib/format';
-import { useCallsStore } from '@/stores/calls/store';
+import { useLedgerStore } from '@/stores/calls/store';
 
 import { outcomeOf, responseOf } from './call-status';
 
@@ -38,7 +38,7 @@ function CallFacts({ call }: { call: Call }): ReactNode {
 export function CallScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const calls = useCallsStore();
+  const calls = useLedgerStore();
   const call = calls.data?.find((candidate) => candidate.id === id);
   return (
     <Screen title={t('call.title')} parent="/home">

@@ -8,21 +8,21 @@ import { Screen } from '@/components/common/screen';
 import { EmptyView } from '@/components/common/state-views';
 import { Siren } from '@/components/ui/icons';
 import { useRefresh } from '@/hooks/use-refresh';
-import { useCallsStore } from '@/stores/calls/store';
+import { useLedgerStore } from '@/stores/calls/store';
 
-import { CallCard } from './call-card';
 import { ReachBanner } from './reach-banner';
+import { TimelineEntry } from './timeline-entry';
 
 export function TimelineScreen(): ReactNode {
   const { t } = useTranslation();
-  const calls = useCallsStore();
+  const calls = useLedgerStore();
   const pull = useRefresh(calls.refresh);
   return (
     <Screen title={t('timeline.title')}>
       <CardList
         {...pull}
         data={calls.data ?? []}
-        renderItem={({ item }) => <CallCard call={item} />}
+        renderItem={({ item }) => <TimelineEntry call={item} />}
         ListHeaderComponent={
           <View className="gap-3 pb-4">
             <ReachBanner />

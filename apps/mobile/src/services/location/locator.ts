@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { within } from '@/lib/async';
 import { i18n } from '@/lib/i18n';
 
-import { FIX_TIMEOUT_MS, type Locator, toFix } from './types';
+import { type Locator, POSITION_WAIT_MS, toFix } from './types';
 
 /** Never rename it: the system keeps it across updates, and drops a task that the app does not define. */
 const TASK = 'report-location';
@@ -77,7 +77,7 @@ export const locator: Locator = {
   },
 
   async currentFix() {
-    const position = await within(FIX_TIMEOUT_MS, askForPosition()).catch(() => null);
+    const position = await within(POSITION_WAIT_MS, askForPosition()).catch(() => null);
     return position ? toFix(position) : null;
   },
 };

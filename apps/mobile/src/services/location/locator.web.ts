@@ -2,7 +2,7 @@ import { type ReportedFix, WORST_ACCURACY_M } from '@cpr-alert/core';
 
 import { inTurn, within } from '@/lib/async';
 
-import { FIX_TIMEOUT_MS, type Locator, toFix } from './types';
+import { type Locator, POSITION_WAIT_MS, toFix } from './types';
 
 const OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 0 };
 
@@ -33,7 +33,7 @@ function setWatching(isWatching: boolean): void {
 }
 
 function askForPosition(): Promise<ReportedFix | null> {
-  const options = { ...OPTIONS, timeout: FIX_TIMEOUT_MS };
+  const options = { ...OPTIONS, timeout: POSITION_WAIT_MS };
   return new Promise<GeolocationPosition>((resolve, reject) =>
     navigator.geolocation.getCurrentPosition(resolve, reject, options)
   ).then(note, noteFailure);
@@ -43,7 +43,7 @@ function askForPosition(): Promise<ReportedFix | null> {
 const currentFix = inTurn(async () => {
   // Beside a running watch, Chromium holds the request back until the position changes.
   setWatching(false);
-  const fix = await within(FIX_TIMEOUT_MS, askForPosition());
+  const fix = await within(POSITION_WAIT_MS, askForPosition());
   setWatching(isTracking);
   return fix;
 });

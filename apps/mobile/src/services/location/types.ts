@@ -5,7 +5,7 @@ import { toServerTime } from '@/lib/clock';
 import { type LocationAccess } from './access';
 
 /** Indoors a request for one position may never be answered. */
-export const FIX_TIMEOUT_MS = 10 * SECOND_MS;
+export const POSITION_WAIT_MS = 10 * SECOND_MS;
 
 /** The device's positioning. The `at` of each fix is on the server's clock. */
 export interface Locator {

@@ -9,12 +9,12 @@ import { useAddressesStore } from '@/stores/addresses/store';
 import { useAvailabilityStore } from '@/stores/availability/store';
 import { attendToCalls, handleNoticeAction, handlePush } from '@/stores/calls/attention';
 import { accountWiped } from '@/stores/common/account-store';
-import { useLocationStore } from '@/stores/location/store';
+import { useReportedStore } from '@/stores/location/store';
 import { useNetworkStore } from '@/stores/network/store';
 import { usePermissionsStore } from '@/stores/permissions/store';
 import { useProfileStore } from '@/stores/profile/store';
 import { updateReach } from '@/stores/reachability/store';
-import { restoreSession } from '@/stores/session/store';
+import { recallSignIn } from '@/stores/session/store';
 
 import { catchUp, handleFixes, syncLocation } from './upkeep';
 
@@ -22,7 +22,7 @@ locator.onFixes(handleFixes);
 pushChannel.onAlarm(handlePush);
 pushChannel.onCancel(handlePush);
 notifications.onAction(async (id, action) => {
-  await restoreSession();
+  await recallSignIn();
   await handleNoticeAction(id, action);
 });
 attendToCalls();
@@ -43,4 +43,4 @@ usePermissionsStore.subscribe(({ isKnown, location, canAlert }, old) => {
   if (isKnown !== old.isKnown || location !== old.location || canAlert !== old.canAlert) void syncLocation();
 });
 useAddressesStore.subscribe(updateReach);
-useLocationStore.subscribe(updateReach);
+useReportedStore.subscribe(updateReach);

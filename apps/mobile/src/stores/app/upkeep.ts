@@ -5,7 +5,7 @@ import { pushChannel } from '@/services/push-channel';
 import { useAddressesStore } from '@/stores/addresses/store';
 import { useAedsStore } from '@/stores/aeds/store';
 import { useAvailabilityStore } from '@/stores/availability/store';
-import { fetchCalls, sendAnswers, useCallsStore } from '@/stores/calls/store';
+import { sendAnswers, syncLedger, useLedgerStore } from '@/stores/calls/store';
 import { type Cached } from '@/stores/common/cached-store';
 import { useFaqStore } from '@/stores/faq/store';
 import { registerDevice } from '@/stores/location/device';
@@ -15,7 +15,7 @@ import { usePermissionsStore } from '@/stores/permissions/store';
 import { syncPhoto } from '@/stores/photo/store';
 import { useProfileStore } from '@/stores/profile/store';
 import { updateReach, useReachabilityStore } from '@/stores/reachability/store';
-import { isRegistered, restoreSession } from '@/stores/session/store';
+import { isRegistered, recallSignIn } from '@/stores/session/store';
 
 // Every step here compares what is with what should be, so it is safe at any time, and the next wake-up repeats
 // whatever failed. Nothing depends on a timer alone: Android stops them in the background.
@@ -32,7 +32,7 @@ async function refreshAll(stores: Cached<unknown>[]): Promise<void> {
 
 /** Picks up the session, the push channel and the queued answers, and refills a cache that was lost. */
 async function resume(): Promise<void> {
-  await restoreSession();
+  await recallSignIn();
   if (!isRegistered()) return;
   pushChannel.listen();
   await Promise.all([sendAnswers(), refreshAll(accountStores().filter(({ data }) => data === null))]);
@@ -59,18 +59,18 @@ export async function heartbeat(): Promise<void> {
   // No push comes for an offer made by SMS, but an open app should show it.
   const { reach } = useReachabilityStore.getState();
   const isAlertedBySms = reach?.by === 'address' || (reach?.by === 'position' && reach.channel === 'sms');
-  if (isAlertedBySms && isInForeground()) await fetchCalls().catch(ignore);
+  if (isAlertedBySms && isInForeground()) await syncLedger().catch(ignore);
 }
 
 /** After a gap in which anything may have changed: a launch, a sign-in, a return to the app or to the network. */
 export async function catchUp(): Promise<void> {
-  await restoreSession();
+  await recallSignIn();
   endBackOff();
   const permissionsRead = usePermissionsStore.getState().refresh();
   if (isRegistered()) {
     pushChannel.reconnect();
     // Side by side, so that nothing holds up an alarm.
-    await Promise.all([sendAnswers(), useCallsStore.getState().refresh(), refreshAll(accountStores())]);
+    await Promise.all([sendAnswers(), useLedgerStore.getState().refresh(), refreshAll(accountStores())]);
   }
   await permissionsRead;
   await syncLocation();

@@ -10,7 +10,7 @@ import { type Notice } from '@/services/notifications/types';
 
 import { type AlarmView, alarmViews } from './alarm-view';
 import { offerKey } from './ledger';
-import { useCallsStore } from './store';
+import { useLedgerStore } from './store';
 
 interface Alert {
   notice: Notice;
@@ -52,7 +52,7 @@ async function remove(id: string): Promise<void> {
 
 /** Makes the notifications match the calls, each shown once. Resolves to whether all of them could be shown. */
 export const syncAlerts = inTurn(async (): Promise<boolean> => {
-  const alerts = alarmViews(useCallsStore.getState().ledger).flatMap(alertFor);
+  const alerts = alarmViews(useLedgerStore.getState().ledger).flatMap(alertFor);
   const outdated = [...shownIds].filter((id) => !alerts.some(({ notice }) => notice.id === id));
   const unshown = alerts.filter(({ notice }) => !shownIds.has(notice.id));
 

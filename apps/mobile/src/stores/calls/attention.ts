@@ -8,13 +8,13 @@ import { usePermissionsStore } from '@/stores/permissions/store';
 
 import { syncAlerts } from './alerts';
 import { isOffered, offerKey } from './ledger';
-import { fetchCalls, sendAnswers, settleCalls, useCallsStore } from './store';
+import { sendAnswers, settleCalls, syncLedger, useLedgerStore } from './store';
 
 const RETRY_MS = 5 * SECOND_MS;
 
 /** A push only says that there is news. What is shown is the server's present state, so a late push cannot ring. */
 export async function handlePush(): Promise<boolean> {
-  await Promise.all([fetchCalls(), usePermissionsStore.getState().refresh()]);
+  await Promise.all([syncLedger(), usePermissionsStore.getState().refresh()]);
   const areAlertsShown = await syncAlerts();
   return isInForeground() || (areAlertsShown && usePermissionsStore.getState().canAlert);
 }
@@ -25,17 +25,17 @@ export async function handleNoticeAction(id: string, action: NoticeAction): Prom
     const ledger = settleCalls();
     return ledger.calls.find((call) => offerKey(call) === id && isOffered(ledger, call))?.id;
   };
-  if (!findOffer()) await fetchCalls().catch(() => undefined);
+  if (!findOffer()) await syncLedger().catch(() => undefined);
   const callId = findOffer();
-  if (callId) useCallsStore.getState().answer(callId, action);
+  if (callId) useLedgerStore.getState().answer(callId, action);
   await Promise.all([sendAnswers(), syncAlerts()]);
 }
 
 /** One who was alerted by SMS gets no push when the alarm changes, so a live alarm is also polled. */
 function retryAndPoll(): void {
-  const { alarm } = useCallsStore.getState();
+  const { alarm } = useLedgerStore.getState();
   void sendAnswers();
-  if (alarm && (alarm.kind !== 'ended' || alarm.canStillGo)) fetchCalls().catch(() => undefined);
+  if (alarm && (alarm.kind !== 'ended' || alarm.canStillGo)) syncLedger().catch(() => undefined);
 }
 
 let timers: ReturnType<typeof setInterval>[] = [];
@@ -47,7 +47,7 @@ function keepTime(isNeeded: boolean): void {
 }
 
 function needsScreen(): boolean {
-  const { alarm } = useCallsStore.getState();
+  const { alarm } = useLedgerStore.getState();
   return alarm !== null && (alarm.kind !== 'ended' || useMetronomeStore.getState().isRunning);
 }
 
@@ -59,7 +59,7 @@ export function attendToCalls(): void {
     void keepScreenAwake(isAwake && isInForeground());
   };
   const follow = (): void => {
-    const { alarm, isSending } = useCallsStore.getState();
+    const { alarm, isSending } = useLedgerStore.getState();
     const metronome = useMetronomeStore.getState();
     keepTime(alarm !== null || isSending);
     // Before the notification, whose full-screen launch must find it switched on.
@@ -69,7 +69,7 @@ export function attendToCalls(): void {
     void syncAlerts();
   };
 
-  useCallsStore.subscribe(follow);
+  useLedgerStore.subscribe(follow);
   useMetronomeStore.subscribe(follow);
   onForeground(holdScreen);
   follow();

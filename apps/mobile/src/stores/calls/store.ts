@@ -1,6 +1,6 @@
 import { type AnswerAction, type Call, type CallScope } from '@cpr-alert/core';
 
-import { ANSWER_TIMEOUT_MS, getCalls, postAnswer } from '@/api/calls';
+import { ANSWER_TIMEOUT_MS, getOwnAlarms, postAnswer } from '@/api/calls';
 import { toApiError } from '@/api/common/api-error';
 import { coalesced } from '@/lib/async';
 import { serverNow } from '@/lib/clock';
@@ -29,7 +29,7 @@ interface Derived extends Pick<Cached<Call[]>, 'data' | 'fetchedAt'> {
   isSending: boolean;
 }
 
-interface CallsState extends Cached<Call[]>, Derived {
+interface LedgerState extends Cached<Call[]>, Derived {
   /** Takes effect on the screen at once, and is queued for the server. */
   answer: (callId: string, action: AnswerAction) => void;
   /** Tries the failed answers of the alarm on screen for another two minutes. */
@@ -59,14 +59,14 @@ function derive(unsettled: Ledger, old?: Derived): Derived {
   };
 }
 
-export const useCallsStore = createAccountStore<CallsState>((set, get) => ({
+export const useLedgerStore = createAccountStore<LedgerState>((set, get) => ({
   ...derive(savedLedger.read() ?? EMPTY_LEDGER),
   isLoading: false,
   error: null,
 
   async refresh() {
     set({ isLoading: true });
-    const error = await fetchCalls('all').then(() => null, toApiError);
+    const error = await syncLedger('all').then(() => null, toApiError);
     if (error?.code !== 'session_ended') set({ error, isLoading: false });
   },
   answer(callId, action) {
@@ -88,9 +88,9 @@ export const useCallsStore = createAccountStore<CallsState>((set, get) => ({
 }));
 
 function record(change: (ledger: Ledger) => Ledger): Ledger {
-  const old = useCallsStore.getState();
+  const old = useLedgerStore.getState();
   const next = derive(change(old.ledger), old);
-  if (next.ledger !== old.ledger) useCallsStore.setState(next);
+  if (next.ledger !== old.ledger) useLedgerStore.setState(next);
   return next.ledger;
 }
 
@@ -109,22 +109,22 @@ function merged(newer: Call[], older: Call[]): Call[] {
 
 /** Everyone alerted asks at once, so a phone that has its timeline asks only for what can have changed. */
 function neededScope(): CallScope {
-  return useCallsStore.getState().fetchedAt === null ? 'all' : 'recent';
+  return useLedgerStore.getState().fetchedAt === null ? 'all' : 'recent';
 }
 
 /** Rejects if the server cannot be reached. A slow list never undoes a newer list or an answer. */
-export async function fetchCalls(scope: CallScope = neededScope()): Promise<void> {
+export async function syncLedger(scope: CallScope = neededScope()): Promise<void> {
   const ticket = ++lastTicket;
   const repliedBefore = answersReplied;
-  const fetched = await getCalls(scope);
-  if (answersReplied !== repliedBefore) return fetchCalls(scope);
+  const fetched = await getOwnAlarms(scope);
+  if (answersReplied !== repliedBefore) return syncLedger(scope);
   const isOvertaken = ticket < keptTicket;
   keptTicket = Math.max(ticket, keptTicket);
   record((ledger) => {
     const calls = isOvertaken ? merged(ledger.calls, fetched) : merged(fetched, scope === 'all' ? [] : ledger.calls);
     return withFetched(ledger, calls, serverNow());
   });
-  if (useCallsStore.getState().error) useCallsStore.setState({ error: null });
+  if (useLedgerStore.getState().error) useLedgerStore.setState({ error: null });
 }
 
 /** Sends the queue in order, and holds it at an answer that does not get through. */

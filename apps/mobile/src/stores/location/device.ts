@@ -9,7 +9,7 @@ import { pushChannel } from '@/services/push-channel';
 import { knownPermissions } from '@/stores/permissions/store';
 import { isRegistered } from '@/stores/session/store';
 
-import { remember, useLocationStore } from './store';
+import { remember, useReportedStore } from './store';
 
 /** Tells the server what this phone may do, if it does not know yet. Rejects if it cannot be told. */
 export const registerDevice = coalesced(async () => {
@@ -20,7 +20,7 @@ export const registerDevice = coalesced(async () => {
     locationMode: givesPrecisePosition(location) ? 'precise' : 'none',
     notificationsAllowed: canAlert,
   };
-  if (!isRegistered() || shallow(device, useLocationStore.getState().device)) return;
+  if (!isRegistered() || shallow(device, useReportedStore.getState().device)) return;
 
   // A request whose reply is lost may still have arrived, so until the reply the server's state is unknown.
   remember({ device: null, ...(device.locationMode === 'none' && { reported: null }) });

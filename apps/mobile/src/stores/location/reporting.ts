@@ -12,7 +12,7 @@ import { knownPermissions, usePermissionsStore } from '@/stores/permissions/stor
 import { useProfileStore } from '@/stores/profile/store';
 
 import { registerDevice } from './device';
-import { currentDuty, remember, useLocationStore } from './store';
+import { currentDuty, remember, useReportedStore } from './store';
 import { postponeReminder } from './tracking';
 
 /** iOS delivers a fix every second, and each must not try a server that is out of reach. */
@@ -43,7 +43,7 @@ async function send(fix: ReportedFix): Promise<void> {
   // The server refuses fixes until it has heard that the permission is there.
   await usePermissionsStore.getState().refresh();
   await registerDevice();
-  if (useLocationStore.getState().device?.locationMode !== 'precise' || !isAvailableAt(serverNow())) return;
+  if (useReportedStore.getState().device?.locationMode !== 'precise' || !isAvailableAt(serverNow())) return;
 
   const { stored, reason } = await postLocation(fix);
   if (stored) {
@@ -61,7 +61,7 @@ async function send(fix: ReportedFix): Promise<void> {
 const sendCandidate = coalesced(async () => {
   const fix = candidate;
   candidate = null;
-  if (!fix || !mayTry() || !isWorthReporting(fix, useLocationStore.getState().reported, serverNow())) return;
+  if (!fix || !mayTry() || !isWorthReporting(fix, useReportedStore.getState().reported, serverNow())) return;
   // Nothing is queued: by the time the network is back there is a newer fix.
   await send(fix).catch(() => (failedAt = Date.now()));
 });
@@ -72,7 +72,7 @@ export async function reportFixes(fixes: ReportedFix[]): Promise<void> {
   const fix = newestUsable(candidate ? [candidate, ...fixes] : fixes, now);
   if (!isAvailableAt(now)) {
     // Forgetting the last report makes the first fix of the next block go out at once.
-    if (currentDuty() && useLocationStore.getState().reported) remember({ reported: null });
+    if (currentDuty() && useReportedStore.getState().reported) remember({ reported: null });
   } else if (fix && isAvailableAt(fix.at)) {
     candidate = fix;
     await sendCandidate();
@@ -82,7 +82,7 @@ export async function reportFixes(fixes: ReportedFix[]): Promise<void> {
 /** Asks for a fix when a report is due and none has come, as neither iOS nor a browser promises one while still. */
 export const reportIfDue = coalesced(async () => {
   const { location } = await knownPermissions();
-  const isDue = isAvailableAt(serverNow()) && isReportDue(useLocationStore.getState().reported, serverNow());
+  const isDue = isAvailableAt(serverNow()) && isReportDue(useReportedStore.getState().reported, serverNow());
   const fix = isDue && givesPrecisePosition(location) && mayTry() ? await locator.currentFix() : null;
   await reportFixes(fix ? [fix] : []);
 });

@@ -8,24 +8,24 @@ import { createAccountStore } from '@/stores/common/account-store';
 import { useProfileStore } from '@/stores/profile/store';
 
 /** What the server has confirmed. It is stored, as each background run may be a new process. */
-interface LocationState {
+interface ReportedState {
   device: DeviceInput | null;
   /** The one fix that the server holds. No trail is kept. */
   reported: Fix | null;
 }
 
-const saved = accountStorage.slot<LocationState>(
+const saved = accountStorage.slot<ReportedState>(
   'location',
   z.object({ device: deviceInputSchema.nullable(), reported: positionSchema.extend({ at: z.number() }).nullable() })
 );
 
-export const useLocationStore = createAccountStore<LocationState>(
+export const useReportedStore = createAccountStore<ReportedState>(
   () => saved.read() ?? { device: null, reported: null }
 );
 
-export function remember(change: Partial<LocationState>): void {
-  useLocationStore.setState(change);
-  saved.write(useLocationStore.getState());
+export function remember(change: Partial<ReportedState>): void {
+  useReportedStore.setState(change);
+  saved.write(useReportedStore.getState());
 }
 
 /** Null until both the profile and the availability are known. */

@@ -5,7 +5,7 @@ import { shallow } from 'zustand/shallow';
 import { serverNow } from '@/lib/clock';
 import { type LocationAccess } from '@/services/location/access';
 import { useAddressesStore } from '@/stores/addresses/store';
-import { currentDuty, useLocationStore } from '@/stores/location/store';
+import { currentDuty, useReportedStore } from '@/stores/location/store';
 import { usePermissionsStore } from '@/stores/permissions/store';
 
 export type PositionProblem = 'no_permission' | 'approximate' | 'services_off' | 'no_recent_fix';
@@ -34,7 +34,7 @@ function currentReach(): Reach | null {
   if (why && why !== 'busy') return { by: 'nothing', why };
 
   const { isKnown, location, canAlert } = usePermissionsStore.getState();
-  const { reported } = useLocationStore.getState();
+  const { reported } = useReportedStore.getState();
   const addresses = useAddressesStore.getState().data;
   if (!isKnown) return null;
   if (reported && isFresh(reported, now))

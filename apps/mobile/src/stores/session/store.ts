@@ -85,7 +85,7 @@ async function endSession(endedBecause: SessionEndReason | null): Promise<void> 
 }
 
 /** Cheap to call at every wake-up: it does something only until the keychain has been read. */
-export const restoreSession = coalesced(async () => {
+export const recallSignIn = coalesced(async () => {
   if (isRestored) return;
   const token = await attempt('read the session token', () => tokenVault.read());
   if (isRestored) return;

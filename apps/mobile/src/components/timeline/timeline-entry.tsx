@@ -13,7 +13,7 @@ import { usePalette } from '@/lib/theme';
 
 import { outcomeOf, responseOf } from './call-status';
 
-export function CallCard({ call }: { call: Call }): ReactNode {
+export function TimelineEntry({ call }: { call: Call }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const response = responseOf(call);
