@@ -7,9 +7,10 @@ const settings = readSettings(process.env);
 const isProduction = settings.APP_ENV === 'production';
 const appId = isProduction ? settings.CPR_APP_ID : `${settings.CPR_APP_ID}.development`;
 
-const BRAND_RED = '#B91C1C';
+/** The middle of the icon's gradient. */
+const ICON_BLUE = '#0973A8';
 const LOCATION_PURPOSE =
-  'Your position decides whether you are near a cardiac arrest. It is sent only while you are available, and only the latest one is kept.';
+  'Your position decides whether you are near a cardiac arrest. It is sent only while you are available, and only the latest one is kept. The AED list sends a rough position when you open it.';
 
 const config: ExpoConfig = {
   name: isProduction ? 'CPR Alert' : 'CPR Alert (dev)',
@@ -33,7 +34,7 @@ const config: ExpoConfig = {
   android: {
     package: appId,
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_RED },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ICON_BLUE },
     // Location batches are persisted jobs, which crash without RECEIVE_BOOT_COMPLETED.
     permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'USE_FULL_SCREEN_INTENT', 'VIBRATE', 'WAKE_LOCK'],
     blockedPermissions: ['READ_MEDIA_IMAGES', 'READ_MEDIA_VIDEO', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'].map(
@@ -57,7 +58,7 @@ const config: ExpoConfig = {
         },
       },
     ],
-    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_RED }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: ICON_BLUE }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',

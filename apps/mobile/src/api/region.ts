@@ -1,6 +1,7 @@
 import {
   type Area,
   areaSchema,
+  distanceM,
   type FaqItem,
   faqItemSchema,
   type NearbyAed,
@@ -10,8 +11,13 @@ import {
 
 import { request } from './common/client';
 
-export function getAeds({ lat, lng }: Position): Promise<NearbyAed[]> {
-  return request(nearbyAedSchema.array(), { url: '/aeds', params: { lat, lng } });
+/** Nearest first. The server hears the place only to about a kilometre, so the distances are worked out here. */
+export async function getAeds(origin: Position): Promise<NearbyAed[]> {
+  const params = { lat: origin.lat.toFixed(2), lng: origin.lng.toFixed(2) };
+  const aeds = await request(nearbyAedSchema.array(), { url: '/aeds', params });
+  return aeds
+    .map((aed) => ({ ...aed, distanceM: Math.round(distanceM(origin, aed)) }))
+    .sort((a, b) => a.distanceM - b.distanceM);
 }
 
 export function getArea(): Promise<Area> {

@@ -35,8 +35,8 @@ function createLongPollChannel(): PushChannel {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let lastHandledId = 0;
 
-  async function receive(waitS: number, signal: AbortSignal): Promise<void> {
-    for (const message of await getPushes({ after: lastHandledId, waitS }, signal)) {
+  async function handle(messages: PushMessage[], signal: AbortSignal): Promise<void> {
+    for (const message of messages) {
       const isShown = await handlers[message.kind === 'alarm' ? 'alarm' : 'cancel']?.(message);
       if (isShown) await postPushAck([message.id]);
       if (signal.aborted) return;
@@ -47,14 +47,18 @@ function createLongPollChannel(): PushChannel {
   // Each reply starts the next request, and the first retry needs no timer: Android stops those in the background.
   async function poll({ signal }: AbortController): Promise<void> {
     let waitS = 0;
-    let failuresInARow = 0;
-    while (!signal.aborted && failuresInARow < 2) {
+    let failures = 0;
+    while (!signal.aborted && failures < 2) {
       try {
-        await receive(waitS, signal);
+        const messages = await getPushes({ after: lastHandledId, waitS }, signal);
+        await handle(messages, signal);
         waitS = LONGEST_POLL_S;
-        failuresInARow = 0;
+        // An unacknowledged push comes again at once after each failure, so only a quiet poll counts as recovery.
+        if (messages.length === 0) failures = 0;
       } catch {
-        failuresInARow += 1;
+        failures += 1;
+        // The server may come back from a backup, and count its pushes from a lower id.
+        if (!signal.aborted) lastHandledId = 0;
       }
     }
     if (signal.aborted) return;

@@ -1,4 +1,3 @@
-import alarmSound from '@assets/sounds/alarm.wav';
 import metronomeSound from '@assets/sounds/metronome.wav';
 import { type AudioPlayer, type AudioSource, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
@@ -33,6 +32,3 @@ function loopOf(source: AudioSource): Loop {
 }
 
 export const metronome = loopOf(metronomeSound);
-
-/** For the browser. On a phone the notification carries this sound. */
-export const siren = loopOf(alarmSound);

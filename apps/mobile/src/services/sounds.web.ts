@@ -21,4 +21,6 @@ function loopOf(source: number): typeof phoneLoop {
 }
 
 export const metronome = loopOf(metronomeSound);
+
+/** On a phone the notification carries this sound. */
 export const siren = loopOf(alarmSound);

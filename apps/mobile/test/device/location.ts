@@ -22,9 +22,10 @@ function foregroundPermission() {
   };
 }
 
-function currentFix() {
+function currentFix(isBySatellite = false) {
   if (!device.position || !isGranted() || !device.locationServicesOn) return null;
-  return systemFix(device.locationGrant === 'approximate' ? { ...device.position, accuracyM: 3000 } : device.position);
+  const isRough = device.locationGrant === 'approximate' || !(device.isNearWifi || isBySatellite);
+  return systemFix(isRough ? { ...device.position, accuracyM: 3000 } : device.position);
 }
 
 /** Runs the location task as the system does. One that the app has not defined is unregistered. */
@@ -58,9 +59,11 @@ export const expoLocation = {
   },
 
   getLastKnownPositionAsync: async () => null,
-  async getCurrentPositionAsync() {
-    // The one-shot request is not made for the background, so nothing may depend on it there.
-    const fix = device.appState === 'active' ? currentFix() : null;
+  async getCurrentPositionAsync({ accuracy }) {
+    const isBySatellite = accuracy >= LocationAccuracy.High;
+    if (isBySatellite) device.satelliteRequests.push(Date.now());
+    // In the background a one-shot request is sure to work only beside Android's foreground service.
+    const fix = device.appState === 'active' || device.hasForegroundService ? currentFix(isBySatellite) : null;
     if (!fix) throw new Error('Current location is unavailable');
     return fix;
   },

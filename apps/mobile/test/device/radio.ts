@@ -6,6 +6,7 @@ export const APP_API_URL = 'http://server.invalid';
 export interface Exchange {
   /** As in `POST /device/location`. */
   route: string;
+  query: string;
   at: number;
   body?: Record<string, unknown>;
   reply?: Record<string, unknown>;
@@ -60,8 +61,8 @@ export function holdReply(route: string) {
   return { isHeld, release };
 }
 
-function isLost(part: 'request' | 'reply', { route }: Exchange): boolean {
-  return [...radio.losses].some((loss) => loss.part === part && loss.route.test(route));
+function isLost(part: 'request' | 'reply', { route, query }: Exchange): boolean {
+  return [...radio.losses].some((loss) => loss.part === part && loss.route.test(`${route}?${query}`));
 }
 
 /** The real axios over real HTTP, with the phone's connection between the app and the server. */
@@ -94,7 +95,8 @@ export function loadAxios() {
 
   function adapter(config) {
     const route = `${config.method.toUpperCase()} ${config.url}`;
-    const exchange = { route, at: Date.now(), body: config.data && JSON.parse(config.data) };
+    const query = new URLSearchParams(config.params).toString();
+    const exchange = { route, query, at: Date.now(), body: config.data && JSON.parse(config.data) };
     const connection = new AbortController();
     const flight = { config, cut: () => connection.abort() };
     config.signal?.addEventListener('abort', flight.cut);

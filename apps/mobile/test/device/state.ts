@@ -6,12 +6,15 @@ function newDevice() {
     appState: 'active' as 'active' | 'background',
     isOnline: true,
 
-    storage: new Map<string, Map<string, string>>(),
+    storage: new Map<string, { values: Map<string, string>; bytes: string; end: number }>(),
     keychain: new Map<string, { value: string; accessibility: number }>(),
     /** `since_boot`: not unlocked since the phone was switched on. */
     lock: 'unlocked' as 'unlocked' | 'locked' | 'since_boot',
 
     position: null as (Position & { accuracyM?: number }) | null,
+    /** Without it, only the satellites give a usable fix. */
+    isNearWifi: true,
+    satelliteRequests: [] as number[],
     locationGrant: 'always' as 'always' | 'while_using' | 'approximate' | 'denied' | 'undetermined',
     locationServicesOn: true,
     /** What the volunteer will answer to the system's questions. */

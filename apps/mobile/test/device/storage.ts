@@ -1,13 +1,23 @@
 import { device } from './state';
 
+const PAGE_BYTES = 16 * 1024;
+
+/** As in MMKV, a write is appended, and clearing only cuts the file to one page and starts again at its top. */
 export const mmkv = {
   createMMKV({ id }) {
-    const file = () => device.storage.get(id) ?? device.storage.set(id, new Map()).get(id)!;
+    const file = () =>
+      device.storage.get(id) ?? device.storage.set(id, { values: new Map(), bytes: '', end: 0 }).get(id)!;
     return {
-      getString: (key) => file().get(key),
-      set: (key, value) => void file().set(key, value),
-      remove: (key) => file().delete(key),
-      clearAll: () => file().clear(),
+      getString: (key) => file().values.get(key),
+      set(key, value) {
+        const { values, bytes, end } = file();
+        values.set(key, value);
+        const record = key + value;
+        file().bytes = bytes.slice(0, end) + record + bytes.slice(end + record.length);
+        file().end += record.length;
+      },
+      remove: (key) => file().values.delete(key),
+      clearAll: () => Object.assign(file(), { values: new Map(), bytes: file().bytes.slice(0, PAGE_BYTES), end: 0 }),
     };
   },
 };
@@ -33,7 +43,7 @@ export const secureStore = {
   deleteItemAsync: async (key) => void device.keychain.delete(key),
 };
 
-/** Everything in MMKV as one text, to search for what must not be there. */
+/** All that MMKV's files hold, old values too, as one text, to search for what must not be there. */
 export function storedText(): string {
-  return [...device.storage.values()].flatMap((file) => [...file.values()]).join('\n');
+  return [...device.storage.values()].map(({ bytes }) => bytes).join('\n');
 }

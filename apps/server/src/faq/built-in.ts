@@ -43,7 +43,7 @@ export const BUILT_IN_FAQ: readonly FaqRow[] = [
   {
     question: 'Why does the app ask for my location "always"?',
     answer:
-      'Alarms go to those who are near at that moment, also when the app is not open. While you are available, your phone reports its position about every 5 minutes, or after you have moved 200 m. At other times it reports nothing.',
+      'Alarms go to those who are near at that moment, also when the app is not open. While you are available, your phone reports its position about every 5 minutes, or after you have moved 200 m. At other times it reports nothing, except that opening the AED list sends your position rounded to about a kilometre. That is not kept.',
   },
   {
     question: 'What happens to my location?',

@@ -2,8 +2,9 @@ import { away, SCENE_ADDRESS } from '@cpr-alert/testing';
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
+import { lose } from '../../../test/device/radio';
 import { device } from '../../../test/device/state';
-import { enrol, setUpWorld, world } from '../../../test/world';
+import { app, enrol, setUpWorld, world } from '../../../test/world';
 import { fill, happen, openApp, press, see } from './user';
 
 setUpWorld();
@@ -42,11 +43,29 @@ it('lets a cancelled volunteer who is nearer still go, and then withdraw', async
   const alarm = await raise({ requiredCpr: 1 });
   await happen(() => farther.answer(alarm, 'accept'));
   await see('Alarm cancelled');
+  await see(/you are nearer/);
   await press('I will still go');
   await see(SCENE_ADDRESS);
 
   await press('Cancel my response');
   await see('Withdrawn');
+});
+
+it('does not tell one whose accept was not delivered that enough others are going', async () => {
+  await raise();
+  const repair = lose('request', /respond/);
+  await press('Accept');
+  const now = Date.now;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => now() + 121_000);
+  await happen(() => world.server.advance(121));
+  await happen(() => app.calls.refresh());
+
+  await see('The control room has not had your answer.');
+  expect(screen.queryByText(/Enough volunteers/)).toBeNull();
+  repair();
+  await press('I will still go');
+  await see('The control room knows');
+  clock.mockRestore();
 });
 
 it('shows nothing but the alarm screens over the lock screen', async () => {

@@ -100,3 +100,19 @@ it('asks before unsaved changes are lost, but not after a save', async () => {
   await see(/^Reachable by your location/);
   expect(screen).toHavePathname('/home');
 });
+
+it('points an off-duty volunteer to the permissions, and warns there only once one is refused', async () => {
+  Object.assign(device, { locationGrant: 'undetermined', notificationGrant: 'undetermined' });
+  await openApp();
+  await happen(() => enrol({ availability: { availableNow: false } }));
+  await see('No alarms: you are not available now');
+  await see('Alerts by SMS/phone only');
+
+  await press('Check permissions');
+  await see(/^Allow the following/);
+  await press('Allow location');
+  expect(screen.queryByText(/If you refused/)).toBeNull();
+  device.willAllow = false;
+  await press('Allow notifications');
+  await see(/If you refused/);
+});

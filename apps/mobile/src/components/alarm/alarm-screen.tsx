@@ -1,5 +1,6 @@
 import { type ReactNode } from 'react';
 
+import { offerKey } from '@/stores/calls/ledger';
 import { useLedgerStore } from '@/stores/calls/store';
 
 import { ActiveAlarmScreen } from './active-alarm';
@@ -9,7 +10,7 @@ import { IncomingAlarmScreen } from './incoming-alarm';
 export function AlarmScreen(): ReactNode {
   const alarm = useLedgerStore((state) => state.alarm);
   if (!alarm) return null;
-  const key = `${alarm.call.id}/${alarm.call.round}`;
+  const key = offerKey(alarm.call);
   switch (alarm.kind) {
     case 'incoming':
       return <IncomingAlarmScreen key={key} call={alarm.call} />;

@@ -6,7 +6,8 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Pause, Play } from '@/components/ui/icons';
 import { Heading, Text } from '@/components/ui/text';
-import { METRONOME_BPM, useMetronomeStore } from '@/stores/metronome/store';
+import { METRONOME_BPM } from '@/lib/cpr';
+import { useMetronomeStore } from '@/stores/metronome/store';
 
 const STEPS = ['check', 'compress', 'breathe', 'aed'] as const;
 

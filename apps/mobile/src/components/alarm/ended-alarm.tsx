@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@cpr-alert/core';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Body, Footer } from '@/components/common/screen';
@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import { CircleCheck, Footprints, TriangleAlert } from '@/components/ui/icons';
 import { Heading, Text } from '@/components/ui/text';
 import { formatDistance } from '@/lib/format';
+import { isInForeground } from '@/services/app-state';
 import { type EndedAlarm } from '@/stores/calls/alarm-view';
 import { useLedgerStore } from '@/stores/calls/store';
 import { useMetronomeStore } from '@/stores/metronome/store';
@@ -25,10 +26,7 @@ function ReturnCountdown({ onDone }: { onDone: () => void }): ReactNode {
   const { t } = useTranslation();
   const [seconds, setSeconds] = useState(READING_TIME_S);
   useEffect(() => {
-    const timer = setInterval(
-      () => AppState.currentState === 'active' && setSeconds((left) => Math.max(0, left - 1)),
-      SECOND_MS
-    );
+    const timer = setInterval(() => isInForeground() && setSeconds((left) => Math.max(0, left - 1)), SECOND_MS);
     return () => clearInterval(timer);
   }, []);
   useEffect(() => {
@@ -47,6 +45,7 @@ export function EndedAlarmScreen({ alarm }: { alarm: EndedAlarm }): ReactNode {
   const { answer, dismiss } = useLedgerStore.getState();
   const isBeating = useMetronomeStore((state) => state.isRunning);
   const { call, reason, canStillGo } = alarm;
+  const isNearer = reason === 'filled' && canStillGo;
   const isWarning = reason === 'unsafe_scene' || reason === 'not_delivered';
   const tone = isWarning ? 'error' : canStillGo ? 'success' : 'info';
   const icon = isWarning ? TriangleAlert : canStillGo ? Footprints : CircleCheck;
@@ -62,7 +61,7 @@ export function EndedAlarmScreen({ alarm }: { alarm: EndedAlarm }): ReactNode {
             {t(`ended.${reason}.title`)}
           </Heading>
           <Text className="text-center text-lg">
-            {canStillGo ? t('ended.nearer', { distance: formatDistance(call.distanceM) }) : t(`ended.${reason}.detail`)}
+            {isNearer ? t('ended.nearer', { distance: formatDistance(call.distanceM) }) : t(`ended.${reason}.detail`)}
           </Text>
         </View>
         {isBeating ? <CprGuide /> : null}

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { BatteryCharging, Bell, MapPin, Maximize, MessageSquare, Siren } from '@/components/ui/icons';
 import { useRefresh } from '@/hooks/use-refresh';
 import { openSystemSettings } from '@/services/links';
+import { givesPrecisePosition } from '@/services/location/access';
 import { openBatterySettings } from '@/services/notifications';
 import { usePermissionsStore } from '@/stores/permissions/store';
 import { useSessionStore } from '@/stores/session/store';
@@ -92,10 +93,26 @@ function PlatformCards(): ReactNode {
   );
 }
 
+/** What has yet to be asked is no cause for a warning. */
+function MissingBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { location, notifications, canAlert } = usePermissionsStore();
+  const isRefused =
+    (location !== 'undetermined' && !givesPrecisePosition(location)) || (notifications !== 'undetermined' && !canAlert);
+  if (!isRefused) return <Banner tone="info" icon={Bell} title={t('permissions.unasked')} />;
+  return (
+    <Banner
+      tone="warning"
+      icon={MessageSquare}
+      title={t('permissions.smsOnly')}
+      detail={t(`permissions.smsOnlyDetail.${PLACE}`)}
+    />
+  );
+}
+
 export function PermissionsScreen({ inSetup = false }: SetupProps): ReactNode {
   const { t } = useTranslation();
-  const { isKnown, smsOnly, location, notifications, refresh } = usePermissionsStore();
-  const isUnasked = location === 'undetermined' && notifications !== 'denied';
+  const { isKnown, smsOnly, refresh } = usePermissionsStore();
   const finishSetup = useSessionStore((state) => state.finishSetup);
   useRefresh(refresh);
 
@@ -107,14 +124,7 @@ export function PermissionsScreen({ inSetup = false }: SetupProps): ReactNode {
     >
       {isKnown ? (
         <Body>
-          {smsOnly ? (
-            <Banner
-              tone={isUnasked ? 'info' : 'warning'}
-              icon={MessageSquare}
-              title={t('permissions.smsOnly')}
-              detail={t(`permissions.smsOnlyDetail.${isUnasked ? 'unasked' : PLACE}`)}
-            />
-          ) : null}
+          {smsOnly ? <MissingBanner /> : null}
           <LocationCard />
           <NotificationsCard />
           {IN_BROWSER ? null : (

@@ -8,29 +8,33 @@ import { BellOff, LocateFixed, MessageSquare, Pause } from '@/components/ui/icon
 import { useNow } from '@/hooks/use-now';
 import { formatAge, formatDate } from '@/lib/format';
 import { useAvailabilityStore } from '@/stores/availability/store';
-import { useReachabilityStore } from '@/stores/reachability/store';
+import { usePermissionsStore } from '@/stores/permissions/store';
+import { type Reach, useReachabilityStore } from '@/stores/reachability/store';
 
-/** How an alarm would reach the volunteer right now, and the way to mend it where it would not. */
-export function ReachBanner(): ReactNode {
+function link(label: string, href: Href): BannerProps['action'] {
+  return { label, onPress: () => router.push(href) };
+}
+
+function SmsBanner({ title, detail }: Pick<BannerProps, 'title' | 'detail'>): ReactNode {
   const { t } = useTranslation();
-  const reach = useReachabilityStore((state) => state.reach);
+  const action = link(t('reach.checkPermissions'), '/more/permissions');
+  return <Banner tone="warning" icon={MessageSquare} title={title} detail={detail} action={action} />;
+}
+
+function PresentReach({ reach }: { reach: Reach }): ReactNode {
+  const { t } = useTranslation();
   const pausedUntil = useAvailabilityStore((state) => state.data?.pausedUntil);
   const now = useNow(15 * SECOND_MS);
-  if (!reach) return null;
-
-  const link = (label: string, href: Href): BannerProps['action'] => ({ label, onPress: () => router.push(href) });
-  const toPermissions = link(t('reach.checkPermissions'), '/more/permissions');
   const toAvailability = link(t('reach.changeAvailability'), '/more/availability');
-  const bySms = { tone: 'warning', icon: MessageSquare, action: toPermissions } as const;
 
   if (reach.by === 'position') {
     const title = t('reach.position', { age: formatAge(now - reach.fixAt) });
     if (reach.channel === 'push') return <Banner tone="success" icon={LocateFixed} title={title} />;
-    return <Banner {...bySms} title={t('permissions.smsOnly')} detail={t('reach.noNotifications')} />;
+    return <SmsBanner title={t('permissions.smsOnly')} detail={t('reach.noNotifications')} />;
   }
   if (reach.by === 'address') {
     const title = t(reach.why === 'no_recent_fix' ? 'reach.address' : 'permissions.smsOnly');
-    return <Banner {...bySms} title={title} detail={t(`reach.problems.${reach.why}`)} />;
+    return <SmsBanner title={title} detail={t(`reach.problems.${reach.why}`)} />;
   }
   switch (reach.why) {
     case 'certificate_expired':
@@ -66,4 +70,21 @@ export function ReachBanner(): ReactNode {
     case 'not_registered':
       return null;
   }
+}
+
+/** How an alarm would reach the volunteer right now, and the way to mend it where it would not. */
+export function ReachBanner(): ReactNode {
+  const { t } = useTranslation();
+  const reach = useReachabilityStore((state) => state.reach);
+  const smsOnly = usePermissionsStore((state) => state.smsOnly);
+  if (!reach) return null;
+  // The next block may begin with the app closed, so a missing permission cannot wait until then.
+  return (
+    <>
+      <PresentReach reach={reach} />
+      {reach.by === 'nothing' && smsOnly ? (
+        <SmsBanner title={t('permissions.smsOnly')} detail={t('reach.missingPermission')} />
+      ) : null}
+    </>
+  );
 }

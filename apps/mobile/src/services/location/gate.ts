@@ -25,6 +25,11 @@ export function isReportDue(reported: Fix | null, time: Instant): boolean {
   return !reported || Math.abs(time - reported.at) >= REPORT_INTERVAL_MS;
 }
 
+/** Due for so long that the system's next sample should have brought a fix. */
+export function isReportOverdue(reported: Fix | null, time: Instant): boolean {
+  return isReportDue(reported, time) && isReportDue(reported, time - MINUTE_MS);
+}
+
 /** The interval runs between the fixes' own times, as that is what the server's freshness goes by. */
 export function isWorthReporting(fix: Fix, reported: Fix | null, now: Instant): boolean {
   if (!reported || !isFresh(reported, now) || reported.at - now >= REPORT_INTERVAL_MS) return true;

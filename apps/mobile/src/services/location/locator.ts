@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS, WORST_ACCURACY_M } from '@cpr-alert/core';
+import { MINUTE_MS, type ReportedFix, SECOND_MS, WORST_ACCURACY_M } from '@cpr-alert/core';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
@@ -11,7 +11,10 @@ import { type Locator, POSITION_WAIT_MS, toFix } from './types';
 /** Never rename it: the system keeps it across updates, and drops a task that the app does not define. */
 const TASK = 'report-location';
 
-const { Balanced } = Location.Accuracy;
+const { Balanced, High } = Location.Accuracy;
+
+/** Android ends a location job after 15 s, and the report has to fit in too. */
+const SATELLITE_WAIT_MS = 8 * SECOND_MS;
 
 /**
  * No option means "5 minutes or 200 m", and any distance filter silences a phone that lies still.
@@ -40,12 +43,21 @@ function samplingOptions(): Location.LocationTaskOptions {
   };
 }
 
+function measure(accuracy: Location.Accuracy): Promise<Location.LocationObject> {
+  return Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog: false });
+}
+
 async function askForPosition(): Promise<Location.LocationObject> {
   const recent = await Location.getLastKnownPositionAsync({
     maxAge: 30 * SECOND_MS,
     requiredAccuracy: WORST_ACCURACY_M,
   });
-  return recent ?? Location.getCurrentPositionAsync({ accuracy: Balanced, mayShowUserSettingsDialog: false });
+  return recent ?? measure(Balanced);
+}
+
+async function fixWithin(limitMs: number, request: Promise<Location.LocationObject>): Promise<ReportedFix | null> {
+  const position = await within(limitMs, request).catch(() => null);
+  return position ? toFix(position) : null;
 }
 
 export const locator: Locator = {
@@ -76,8 +88,6 @@ export const locator: Locator = {
     if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
   },
 
-  async currentFix() {
-    const position = await within(POSITION_WAIT_MS, askForPosition()).catch(() => null);
-    return position ? toFix(position) : null;
-  },
+  currentFix: () => fixWithin(POSITION_WAIT_MS, askForPosition()),
+  preciseFix: () => fixWithin(SATELLITE_WAIT_MS, measure(High)),
 };

@@ -72,4 +72,5 @@ export const locator: Locator = {
     setWatching(false);
   },
   currentFix,
+  preciseFix: currentFix,
 };

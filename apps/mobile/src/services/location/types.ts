@@ -18,6 +18,8 @@ export interface Locator {
   stop(): Promise<void>;
   /** Never rejects or hangs. */
   currentFix(): Promise<ReportedFix | null>;
+  /** As `currentFix`, by satellite, which costs battery. */
+  preciseFix(): Promise<ReportedFix | null>;
 }
 
 interface DevicePosition {

@@ -1,5 +1,5 @@
 import { attempt } from '@/lib/log';
-import { siren } from '@/services/sounds';
+import { siren } from '@/services/sounds.web';
 
 import { type Notice, type Notifications } from './types';
 

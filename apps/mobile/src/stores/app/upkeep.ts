@@ -3,13 +3,13 @@ import { type ReportedFix } from '@cpr-alert/core';
 import { isInForeground } from '@/services/app-state';
 import { pushChannel } from '@/services/push-channel';
 import { useAddressesStore } from '@/stores/addresses/store';
-import { useAedsStore } from '@/stores/aeds/store';
+import { prefetchAeds } from '@/stores/aeds/store';
 import { useAvailabilityStore } from '@/stores/availability/store';
 import { sendAnswers, syncLedger, useLedgerStore } from '@/stores/calls/store';
 import { type Cached } from '@/stores/common/cached-store';
 import { useFaqStore } from '@/stores/faq/store';
 import { registerDevice } from '@/stores/location/device';
-import { endBackOff, reportFixes, reportIfDue } from '@/stores/location/reporting';
+import { endBackOff, reportFixes, reportIfDue, reportIfOverdue } from '@/stores/location/reporting';
 import { syncTracking } from '@/stores/location/tracking';
 import { usePermissionsStore } from '@/stores/permissions/store';
 import { syncPhoto } from '@/stores/photo/store';
@@ -47,7 +47,7 @@ export async function syncLocation(): Promise<void> {
 /** The location task. It may be all that runs of the app, and the process may end as soon as it settles. */
 export async function handleFixes(fixes: ReportedFix[]): Promise<void> {
   await resume();
-  await Promise.all([reportFixes(fixes), syncTracking()]);
+  await Promise.all([reportFixes(fixes).then(reportIfOverdue), syncTracking()]);
 }
 
 export async function heartbeat(): Promise<void> {
@@ -79,6 +79,5 @@ export async function catchUp(): Promise<void> {
 
 async function prepareForOffline(): Promise<void> {
   const faq = useFaqStore.getState();
-  const aeds = useAedsStore.getState();
-  await Promise.all([syncPhoto(), faq.data ?? faq.refresh(), aeds.data?.origin ?? aeds.refresh()]);
+  await Promise.all([syncPhoto(), faq.data ?? faq.refresh(), prefetchAeds()]);
 }

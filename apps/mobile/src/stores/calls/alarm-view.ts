@@ -31,11 +31,13 @@ export type AlarmView = IncomingAlarm | ActiveAlarm | EndedAlarm;
 
 function activeView(ledger: Ledger, call: Call): ActiveAlarm | null {
   if (!isGoing(ledger, call)) return null;
-  const answer = queued(ledger, call, 'accept', 'arrive');
-  if (answer?.hasFailed && call.victimAddressText === undefined) return null;
-  const pending = answer?.hasFailed ? 'failed' : 'sending';
+  // A late arrival is no failure: nothing may call someone away from giving CPR to report it.
+  const hasFailed = queued(ledger, call, 'accept')?.hasFailed;
+  if (hasFailed && call.victimAddressText === undefined) return null;
+  const pending = hasFailed ? 'failed' : 'sending';
+  const delivery = queued(ledger, call, 'accept', 'arrive') ? pending : 'delivered';
   const hasArrived = call.arrivedAt !== null || queued(ledger, call, 'arrive') !== undefined;
-  return { kind: 'active', call, delivery: answer ? pending : 'delivered', hasArrived };
+  return { kind: 'active', call, delivery, hasArrived };
 }
 
 function endReason(ledger: Ledger, call: Call, wasOnTheWay: boolean): EndReason | null {

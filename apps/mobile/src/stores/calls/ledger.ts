@@ -155,11 +155,12 @@ export function withDismissal(ledger: Ledger, call: Call): Ledger {
   return {
     ...ledger,
     marks: { ...ledger.marks, [offerKey(call)]: 'dismissed' },
-    answers: ledger.answers.filter((answer) => answer.callId !== call.id || isWorthSending(answer)),
+    answers: ledger.answers.filter((answer) => answer.callId !== call.id || isWorthSending(ledger, answer)),
   };
 }
 
-/** A withdrawal stays true however late it is, and until it arrives the server counts on someone who is not coming. */
-export function isWorthSending({ action, hasFailed }: QueuedAnswer): boolean {
-  return !hasFailed || action === 'withdraw';
+/** A withdrawal and an arrival stay true however late they are, but the server takes no arrival before its accept. */
+export function isWorthSending({ answers }: Ledger, { callId, action, hasFailed }: QueuedAnswer): boolean {
+  if (!hasFailed || action === 'withdraw') return true;
+  return action === 'arrive' && !answers.some((other) => other.callId === callId && other.action === 'accept');
 }

@@ -130,7 +130,8 @@ export async function syncLedger(scope: CallScope = neededScope()): Promise<void
 /** Sends the queue in order, and holds it at an answer that does not get through. */
 export const sendAnswers = coalesced(async () => {
   for (;;) {
-    const answer = settleCalls().answers.find(isWorthSending);
+    const settled = settleCalls();
+    const answer = settled.answers.find((next) => isWorthSending(settled, next));
     if (!answer) return;
     const sentAt = Date.now();
     try {

@@ -1,10 +1,10 @@
-import { type Instant, isAvailable, momentAt, type ReportedFix, SECOND_MS } from '@cpr-alert/core';
+import { type Instant, MINUTE_MS, type ReportedFix, SECOND_MS } from '@cpr-alert/core';
 
 import { postLocation } from '@/api/device';
 import { coalesced } from '@/lib/async';
 import { serverNow } from '@/lib/clock';
 import { givesPrecisePosition } from '@/services/location/access';
-import { isReportDue, isWorthReporting, newestUsable } from '@/services/location/gate';
+import { isReportDue, isReportOverdue, isWorthReporting, newestUsable } from '@/services/location/gate';
 import { locator } from '@/services/location/locator';
 import { useAvailabilityStore } from '@/stores/availability/store';
 import { accountWiped } from '@/stores/common/account-store';
@@ -12,17 +12,22 @@ import { knownPermissions, usePermissionsStore } from '@/stores/permissions/stor
 import { useProfileStore } from '@/stores/profile/store';
 
 import { registerDevice } from './device';
-import { currentDuty, remember, useReportedStore } from './store';
+import { currentDuty, isAvailableAt, remember, useReportedStore } from './store';
 import { postponeReminder } from './tracking';
 
 /** iOS delivers a fix every second, and each must not try a server that is out of reach. */
 const BACK_OFF_MS = 20 * SECOND_MS;
 
+/** Indoors the satellites stay out of reach. This still allows a second try before the last report goes stale. */
+const SATELLITE_BACK_OFF_MS = 3 * MINUTE_MS;
+
 let candidate: ReportedFix | null = null;
 let failedAt: Instant | null = null;
+let satellitesTriedAt: Instant | null = null;
 
 export function endBackOff(): void {
   failedAt = null;
+  satellitesTriedAt = null;
 }
 
 accountWiped.listen(() => {
@@ -30,13 +35,12 @@ accountWiped.listen(() => {
   endBackOff();
 });
 
-function isAvailableAt(time: Instant): boolean {
-  const duty = currentDuty();
-  return duty !== null && isAvailable(duty.standing, momentAt(time, duty.timeZone));
+function hasWaited(since: Instant | null, waitMs: number): boolean {
+  return since === null || Math.abs(Date.now() - since) >= waitMs;
 }
 
 function mayTry(): boolean {
-  return failedAt === null || Math.abs(Date.now() - failedAt) >= BACK_OFF_MS;
+  return hasWaited(failedAt, BACK_OFF_MS);
 }
 
 async function send(fix: ReportedFix): Promise<void> {
@@ -79,10 +83,24 @@ export async function reportFixes(fixes: ReportedFix[]): Promise<void> {
   }
 }
 
+async function needsFix(isTime: typeof isReportDue): Promise<boolean> {
+  const { location } = await knownPermissions();
+  const now = serverNow();
+  const { reported } = useReportedStore.getState();
+  return isAvailableAt(now) && isTime(reported, now) && givesPrecisePosition(location) && mayTry();
+}
+
+/** Away from Wi-Fi, the system's thrifty fixes may all be too rough to use. */
+export async function reportIfOverdue(): Promise<void> {
+  if (!(await needsFix(isReportOverdue)) || !hasWaited(satellitesTriedAt, SATELLITE_BACK_OFF_MS)) return;
+  satellitesTriedAt = Date.now();
+  const fix = await locator.preciseFix();
+  if (fix) await reportFixes([fix]);
+}
+
 /** Asks for a fix when a report is due and none has come, as neither iOS nor a browser promises one while still. */
 export const reportIfDue = coalesced(async () => {
-  const { location } = await knownPermissions();
-  const isDue = isAvailableAt(serverNow()) && isReportDue(useReportedStore.getState().reported, serverNow());
-  const fix = isDue && givesPrecisePosition(location) && mayTry() ? await locator.currentFix() : null;
+  const fix = (await needsFix(isReportDue)) ? await locator.currentFix() : null;
   await reportFixes(fix ? [fix] : []);
+  await reportIfOverdue();
 });

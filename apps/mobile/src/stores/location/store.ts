@@ -1,4 +1,13 @@
-import { type DeviceInput, deviceInputSchema, type Fix, positionSchema, standingOf } from '@cpr-alert/core';
+import {
+  type DeviceInput,
+  deviceInputSchema,
+  type Fix,
+  type Instant,
+  isAvailable,
+  momentAt,
+  positionSchema,
+  standingOf,
+} from '@cpr-alert/core';
 import { z } from 'zod';
 
 import { accountStorage } from '@/lib/storage';
@@ -37,4 +46,9 @@ export function currentDuty(): Duty | null {
     standing: standingOf({ ...availability, cprCertDate: profile.cprCertDate }),
     timeZone: availability.timeZone,
   };
+}
+
+export function isAvailableAt(time: Instant): boolean {
+  const duty = currentDuty();
+  return duty !== null && isAvailable(duty.standing, momentAt(time, duty.timeZone));
 }

@@ -3,8 +3,6 @@ import { create } from 'zustand';
 import { logFailure } from '@/lib/log';
 import { metronome } from '@/services/sounds';
 
-export { METRONOME_BPM } from '@/lib/cpr';
-
 interface MetronomeState {
   isRunning: boolean;
   start: () => void;

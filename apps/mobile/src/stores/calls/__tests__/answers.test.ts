@@ -130,17 +130,31 @@ it('gives the reason if the server refuses it', async () => {
   expect(storedText()).not.toContain('Testplein');
 });
 
-it('can be tried again after it has failed', async () => {
-  await answer('accept');
+it('can be tried again after it has failed, and its arrival waits for that', async () => {
   const repair = lose('request', /respond/);
+  await answer('accept');
   await answer('arrive');
   await wait(120, 60);
-  expect(app.calls.alarm.delivery).toBe('failed');
-
   repair();
+  await wait(5);
+  expect(app.calls.alarm).toMatchObject({ kind: 'ended', reason: 'not_delivered' });
+
   app.calls.retry();
   await settle();
+  expect(await onServer()).toMatchObject({ response: 'accepted', arrivedAt: expect.any(String) });
+});
+
+it('that reports an arrival is sent however late, and calls nobody away from CPR', async () => {
+  await answer('accept');
+  await goOffline();
+  await answer('arrive');
+  await wait(600, 60);
+  expect(app.calls.alarm).toMatchObject({ kind: 'active', delivery: 'sending', hasArrived: true });
+  expect(device.tray.size).toBe(0);
+
+  await goOnline();
   expect((await onServer()).arrivedAt).not.toBeNull();
+  expect(app.calls.alarm.delivery).toBe('delivered');
 });
 
 it('that declines drops the address at once, also offline', async () => {

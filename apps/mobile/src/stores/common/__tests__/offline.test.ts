@@ -1,7 +1,7 @@
 import { addressAt, away, Caller } from '@cpr-alert/testing';
 import sharp from 'sharp';
 
-import { holdReply } from '../../../../test/device/radio';
+import { holdReply, requestsTo } from '../../../../test/device/radio';
 import { device } from '../../../../test/device/state';
 import { goOffline, goOnline, launch, setUpPhone, START, wait } from '../../../../test/phone';
 import { app, enrol, raise, settle, world } from '../../../../test/world';
@@ -49,6 +49,21 @@ it('looks for AEDs around the first address when there is no position', async ()
   expect(app.aeds.data.origin).toEqual({ lat, lng, source: 'address' });
 });
 
+it('sends no position for AEDs unasked while off duty, and a rounded one when asked', async () => {
+  const rounded = ({ lat, lng }) => `lat=${lat.toFixed(2)}&lng=${lng.toFixed(2)}`;
+  const queries = () => requestsTo('GET /aeds').map(({ query }) => query);
+  device.position = away(5000);
+  const rows = [5100, 4800, 5300].map((metres) => `${away(metres).lat},${away(metres).lng},Made-up ${metres}`);
+  await world.server.importText('aeds', 'aeds.csv', ['lat,lng,name', ...rows].join('\n'));
+  await enrol({ availability: { availableNow: false }, addresses: [addressAt(100)] });
+  await launch();
+  expect(queries()).toEqual([rounded(app.addresses.data[0])]);
+
+  await app.aeds.refresh();
+  expect(queries().slice(1)).toEqual([rounded(away(5000))]);
+  expect(app.aeds.data.aeds.map(({ distanceM }) => distanceM)).toEqual([100, 200, 300]);
+});
+
 it('fetches the photo on a phone that lacks it, and drops it when it is removed', async () => {
   await enrol();
   await app.photo.choose('camera');
@@ -56,7 +71,7 @@ it('fetches the photo on a phone that lacks it, and drops it when it is removed'
   device.photoToPick = await picture();
   await app.photo.choose('camera');
 
-  device.storage.get('account')!.delete('photo');
+  device.storage.get('account')!.values.delete('photo');
   await launch();
   expect(app.photo.data.uri).toMatch(/^data:image\/jpeg;base64,\/9j\//);
   await app.photo.remove();

@@ -4,6 +4,7 @@ import { addressAt, away } from '@cpr-alert/testing';
 import { deliverFixes, systemFix } from '../../../../test/device/location';
 import { lose, radio, requestsTo } from '../../../../test/device/radio';
 import { device } from '../../../../test/device/state';
+import { storedText } from '../../../../test/device/storage';
 import {
   goOffline,
   goOnline,
@@ -57,6 +58,16 @@ describe('the gate', () => {
     }
     expect(posts()).toHaveLength(2);
     expect(await recipients()).toMatchObject([{ distanceM: 1299 }]);
+  });
+
+  it('leaves no trail in storage', async () => {
+    await enrol();
+    for (const metres of [1100, 700]) {
+      tick(30);
+      await deliverFixes([systemFix(away(metres))]);
+    }
+    expect(storedText()).toContain(String(away(700).lat));
+    expect(storedText()).not.toContain(String(away(1100).lat));
   });
 
   it('posts only the newest usable fix of a late, shuffled or repeated batch, with its own time', async () => {

@@ -87,8 +87,12 @@ describe('staying signed in', () => {
     ['of another shape', () => '{"data":7,"calls":[{}]}'],
   ])('outlasts a cache that is %s, without a screen too', async (_, damage) => {
     await enrol();
-    const cache = device.storage.get('account')!;
-    const spoil = () => cache.forEach((text, key) => (damage(text) ? cache.set(key, damage(text)) : cache.delete(key)));
+    const spoil = () => {
+      for (const [id, { values }] of device.storage) {
+        if (id === 'install') continue;
+        values.forEach((text, key) => (damage(text) ? values.set(key, damage(text)) : values.delete(key)));
+      }
+    };
     spoil();
     launchWithoutScreen();
     device.position = away(700);
