@@ -9,7 +9,7 @@ const manifest = JSON.parse(readFileSync(new URL('../package.json', import.meta.
 await build({
   config: false,
   cwd: path.join(import.meta.dirname, '../apps/server'),
-  entry: { 'cpr-alert': 'src/cli/main.ts' },
+  entry: { 'cpr-alert': 'src/cli/main.ts', checkpointer: 'src/db/sqlite/checkpointer.js' },
   outDir: '../../dist/server',
   // A server that is running from here may still load one of the old chunks.
   clean: false,

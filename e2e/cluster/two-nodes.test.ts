@@ -1,5 +1,6 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { type PassportToken } from '@cpr-alert/core';
@@ -180,6 +181,51 @@ test('photos, links and limits per phone hold on either node, and neither keeps 
     expect((await node.anonymous.request('POST', '/auth/code', { phone: volunteer.phone })).status).toBe(429);
     expect(readdirSync(node.env.CPR_DATA_DIR)).toEqual([]);
   }
+});
+
+test('after a failover that loses commits, no node goes on believing them', async () => {
+  const [one, other] = await twoNodes();
+  const [accepts, moves] = [await one.volunteer({ fix: away(100) }), await one.volunteer({ fix: away(9000) })];
+  const data = cluster.folder;
+  await cluster.halt();
+  execFileSync('cp', ['-a', data, `${data}.replica`]);
+  await cluster.resume();
+
+  const lost = await other.raise();
+  await accepts.answer(lost, 'accept');
+  for (let post = 0; post < 5; post++) await moves.moveTo(away(9000));
+  expect((await other.raise()).leftOut).toEqual({ busy: 1 });
+  await cluster.halt();
+  rmSync(data, { recursive: true });
+  renameSync(`${data}.replica`, data);
+  await cluster.resume();
+
+  // One node takes the revisions past where they were before the other writes again.
+  await moves.moveTo(away(50));
+  for (let edit = 0; edit < 30; edit++) await one.volunteer({ device: null, availability: { availableNow: false } });
+  const held = accepts.at(other.url).pushes(50);
+  expect((await other.raise()).recipients).toMatchObject([{ distanceM: 50 }, { distanceM: 100 }]);
+  expect(await held).toHaveLength(1);
+});
+
+test('a database connection that goes silent costs one 503, not the node', async () => {
+  const [node] = await twoNodes();
+  const watcher = new pg.Client(node.env.CPR_DATABASE_URL);
+  await watcher.connect();
+  await watcher.query('begin; update counter set revision = revision');
+  const caught = node.anonymous.request('POST', '/auth/code', { phone: '0612345678' });
+  const waiting = async () => (await watcher.query('select pid from pg_locks where not granted')).rows[0]?.pid;
+  await expect.poll(waiting).toBeDefined();
+
+  const backend = await waiting();
+  process.kill(backend, 'SIGSTOP');
+  try {
+    expect((await caught).status).toBe(503);
+  } finally {
+    process.kill(backend, 'SIGCONT');
+    await watcher.end();
+  }
+  expect((await node.raise()).state).toBe('open');
 });
 
 test('when PostgreSQL restarts, both answer 503 and then recover by themselves', async () => {

@@ -7,6 +7,7 @@ import { Store } from '@/db/store';
 import { buildApi, type Routes } from '@/http/app';
 import { listen, stopListening } from '@/http/listen';
 import { testRoutes } from '@/http/test-routes';
+import { Turns } from '@/http/turns';
 import { createLogger } from '@/log';
 import { loadNotifier } from '@/notify/load-notifier';
 import { type Notifier } from '@/notify/notifier';
@@ -55,6 +56,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       roster,
       aeds: new AedCatalog(db, timeZone, country),
       longPolls: new LongPolls(db),
+      turns: new Turns(),
       notifier: recorder ?? notifier,
       sign: await loadSigner(db),
       publicUrl: () => settings.publicUrl ?? url,

@@ -5,6 +5,7 @@ import { type Clock } from '@/clock';
 import { type Database } from '@/db/database';
 import { type Signer } from '@/db/secrets';
 import { type Store } from '@/db/store';
+import { type Turns } from '@/http/turns';
 import { type Notifier } from '@/notify/notifier';
 import { type LongPolls } from '@/push/long-polls';
 import { type Roster } from '@/roster/roster';
@@ -19,6 +20,7 @@ export interface Services extends Database {
   readonly roster: Roster;
   readonly aeds: AedCatalog;
   readonly longPolls: LongPolls;
+  readonly turns: Turns;
   readonly notifier: Notifier;
   readonly sign: Signer;
   /** Without a trailing slash. */

@@ -22,6 +22,12 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+const proxySchema = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function isProxyList(list: string): boolean {
+  return list.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success);
+}
+
 const flag = z.union([z.boolean(), z.stringbool()], 'must be 1 or 0').default(false);
 const portMessage = 'must be a whole number from 0 to 65535';
 
@@ -64,6 +70,7 @@ const settingsSchema = z.object({
   notifier: z.string().optional().describe('module whose default export sends push, SMS and voice; else the stand-in'),
   trustProxy: z
     .string()
+    .refine(isProxyList, 'must be addresses or ranges such as 10.0.0.0/8, or loopback, separated by commas')
     .default('loopback')
     .describe('addresses or ranges of the proxies whose X-Forwarded-For is believed, comma-separated'),
   logLevel: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info').describe('how much is logged'),

@@ -41,7 +41,10 @@ function readWallClock(now: Instant, timeZone: string): Omit<Moment, 'now'> {
   for (const part of wallClockOf(timeZone).formatToParts(now)) shown[part.type] = part.value;
   const date = [shown.year, shown.month, shown.day].join('-');
   const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
-  return { date, weekMinute: daysSinceMonday * MINUTES_PER_DAY + Number(shown.hour) * 60 + Number(shown.minute) };
+  return {
+    date,
+    weekMinute: daysSinceMonday * MINUTES_PER_DAY + (Number(shown.hour) % 24) * 60 + Number(shown.minute),
+  };
 }
 
 /** Reading the wall clock takes as long as a small selection, and gives the same for a minute. */

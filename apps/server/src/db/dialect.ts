@@ -1,4 +1,4 @@
-import { type CreateTableBuilder, type Dialect } from 'kysely';
+import { type CreateTableBuilder, type Dialect, type RawBuilder } from 'kysely';
 
 import { type Db } from './schema';
 
@@ -6,6 +6,8 @@ import { type Db } from './schema';
 export interface StoreDialect {
   readonly kysely: Dialect;
   readonly bytesType: 'blob' | 'bytea';
+  /** Changes when the database server restarts or another takes its place. */
+  readonly incarnation: RawBuilder<string>;
   /** Keeps a table's rows in the order of its primary key, where the database can. */
   clustered<Table extends string, Column extends string>(
     table: CreateTableBuilder<Table, Column>

@@ -1,6 +1,6 @@
 import { storeOverloaded } from './dialect';
 
-const GROUP_INTERVAL_MS = 10;
+const GROUP_INTERVAL_MS = 20;
 const LARGEST_GROUP = 1000;
 /** Seconds of work. Past this, a refusal is kinder than a reply that comes after the phone has given up. */
 const MOST_WAITING = 20_000;

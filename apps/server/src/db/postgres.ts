@@ -1,3 +1,5 @@
+import { type Socket } from 'node:net';
+
 import { type DatabaseConnection, PostgresDialect, PostgresDriver, sql } from 'kysely';
 import pg from 'pg';
 
@@ -5,6 +7,7 @@ import { markStoreFailure, type StoreDialect } from './dialect';
 
 const CHANNEL = 'cpr_alert_messages';
 const RELISTEN_MS = 1000;
+const LONGEST_SILENCE_MS = 6000;
 
 class ReportingDriver extends PostgresDriver {
   override acquireConnection(): Promise<DatabaseConnection> {
@@ -14,6 +17,15 @@ class ReportingDriver extends PostgresDriver {
 
 /** A lost connection also fails its query, which is where it is reported. Unheard, the event would end the process. */
 function ignoreConnectionError(): void {}
+
+/** A reply that never comes, as after a failover, would otherwise hold this node's writes until TCP gives up. */
+function hangUpOnSilence(pool: pg.Pool): void {
+  const socketOf = (client: pg.PoolClient): Socket => (client as unknown as pg.Client).connection.stream as Socket;
+  pool
+    .on('connect', (client) => socketOf(client).on('timeout', () => socketOf(client).destroy()))
+    .on('acquire', (client) => socketOf(client).setTimeout(LONGEST_SILENCE_MS))
+    .on('release', (_, client) => socketOf(client).setTimeout(0));
+}
 
 function listen(config: pg.ClientConfig, onAnnouncement: () => void): () => Promise<void> {
   let client: pg.Client;
@@ -45,12 +57,13 @@ export function postgresDialect(connectionString: string): StoreDialect {
     keepAlive: true,
     keepAliveInitialDelayMillis: 5000,
     connectionTimeoutMillis: 3000,
-    statement_timeout: 30_000,
+    statement_timeout: LONGEST_SILENCE_MS - 1000,
     // A node that freezes or drops off the network while it holds the lock must not stop the others.
     idle_in_transaction_session_timeout: 3000,
   };
   const pool = new pg.Pool(config);
   pool.on('error', ignoreConnectionError).on('connect', (client) => client.on('error', ignoreConnectionError));
+  hangUpOnSilence(pool);
 
   const kysely = new PostgresDialect({ pool });
   kysely.createDriver = () => new ReportingDriver({ pool });
@@ -58,6 +71,7 @@ export function postgresDialect(connectionString: string): StoreDialect {
   return {
     kysely,
     bytesType: 'bytea',
+    incarnation: sql`pg_postmaster_start_time()::text`,
     clustered: (table) => table,
     announce: async (transaction) => void (await sql`notify ${sql.id(CHANNEL)}`.execute(transaction)),
     listen: (onAnnouncement) => listen(config, onAnnouncement),

@@ -84,6 +84,7 @@ export interface Tables extends ImportedTables {
   };
 
   alarms: {
+    /** Sorts by age. */
     id: string;
     incidentId: string;
     createdAt: Instant;
@@ -96,14 +97,16 @@ export interface Tables extends ImportedTables {
     closeReason: CloseReason | null;
     latestRound: number;
     leftOut: Json;
-    /** The AEDs on offer, copied so that an import cannot take one away mid-alarm. */
-    aeds: Json;
+    /** Random, and new with every change to the alarm or its recipients. Null says that no node's copy is current. */
+    version: string | null;
     /** The next deadline; null once closed. */
     dueAt: Instant | null;
     firstArrivalAt: Instant | null;
     /** Null until it has been looked up, which an alarm never waits for. */
     region: string | null;
   };
+  /** Copied while the alarm lasts, so that an import cannot take away an AED that someone is running for. */
+  offeredAeds: { alarmId: string; aedId: string; aed: Json };
   recipients: {
     alarmId: string;
     /** After the account's deletion, a random id that belongs to nobody. */
@@ -127,7 +130,12 @@ export interface Tables extends ImportedTables {
   };
 
   /** Messages still to be handed to the Notifier. */
-  outbox: MessageColumns & { channel: Channel; text: string; dueAt: Instant };
+  outbox: MessageColumns & {
+    channel: Channel;
+    /** Until when a cancellation may tell a nearer volunteer that they can still go; else 0. */
+    mayGoUntil: Instant;
+    dueAt: Instant;
+  };
   /** Pushes that the phone has not acknowledged. */
   pushes: MessageColumns;
 }

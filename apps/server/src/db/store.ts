@@ -1,3 +1,5 @@
+import { EventEmitter } from 'node:events';
+
 import { type Moment, momentAt } from '@cpr-alert/core';
 import { sql } from 'kysely';
 import PQueue from 'p-queue';
@@ -12,13 +14,6 @@ import { type Db } from './schema';
 
 const LONGEST_QUEUE_WAIT_MS = 10_000;
 
-const takeLock = prepared((db) =>
-  db
-    .updateTable('counter')
-    .set({ revision: sql`revision + 1` })
-    .returning('revision')
-);
-
 /** One write, holding the lock. It awaits nothing but its own queries. */
 export interface Write {
   readonly db: Db;
@@ -31,11 +26,25 @@ export interface Write {
   announceMessages(): void;
 }
 
+interface StoreEvents {
+  /** A write with messages has committed, on any node. */
+  messages: [];
+  /** The database may have gone back in time, so cursors into it are void. */
+  reloaded: [];
+}
+
 /** Runs every write on volunteers, alarms and messages, one at a time across all nodes. */
-export class Store {
+export class Store extends EventEmitter<StoreEvents> {
   readonly #queue = new PQueue({ concurrency: 1 });
-  readonly #listeners: (() => void)[] = [];
   readonly #stopListening: () => Promise<void>;
+  #incarnation: string | undefined;
+
+  readonly #takeLock = prepared((db) =>
+    db
+      .updateTable('counter')
+      .set({ revision: sql`revision + 1` })
+      .returning(['revision', this.database.dialect.incarnation.as('incarnation')])
+  );
 
   constructor(
     private readonly database: Database,
@@ -43,7 +52,8 @@ export class Store {
     private readonly clock: Clock,
     private readonly timeZone: string
   ) {
-    this.#stopListening = database.dialect.listen(() => this.#tellListeners());
+    super();
+    this.#stopListening = database.dialect.listen(() => this.emit('messages'));
   }
 
   moment(): Moment {
@@ -58,10 +68,6 @@ export class Store {
     return this.#queue.add(start, { priority: urgent ? 1 : 0 });
   }
 
-  onMessages(listener: () => void): void {
-    this.#listeners.push(listener);
-  }
-
   async close(): Promise<void> {
     await this.#queue.onIdle();
     await this.#stopListening();
@@ -73,18 +79,27 @@ export class Store {
     const announceMessages = (): void => void (hasMessages = true);
 
     const result = await this.database.db.transaction().execute(async (db) => {
-      const [{ revision }] = (await takeLock(db)) as [{ revision: number }];
-      await this.roster.catchUp(db);
+      const revision = await this.#lockAndCatchUp(db);
       const outcome = await work({ db, revision, moment: this.moment(), roster: this.roster, announceMessages });
       if (hasMessages) await this.database.dialect.announce(db);
       return outcome;
     });
 
-    if (hasMessages) this.#tellListeners();
+    if (hasMessages) this.emit('messages');
     return result;
   }
 
-  #tellListeners(): void {
-    for (const listener of this.#listeners) listener();
+  async #lockAndCatchUp(db: Db): Promise<number> {
+    const [{ revision, incarnation }] = (await this.#takeLock(db)) as [{ revision: number; incarnation: string }];
+
+    // A failover or a restore can lose commits that the roster has seen, and then hand their revisions out again.
+    if (revision <= this.roster.revision || incarnation !== (this.#incarnation ?? incarnation)) {
+      await this.roster.load(db);
+      this.emit('reloaded');
+    } else {
+      await this.roster.catchUp(db);
+    }
+    this.#incarnation = incarnation;
+    return revision;
   }
 }

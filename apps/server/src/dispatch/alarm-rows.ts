@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   type Aed,
   type Alarm,
@@ -7,6 +9,7 @@ import {
   nextDeadline,
   type Recipient,
 } from '@cpr-alert/core';
+import { LRUCache } from 'lru-cache';
 
 import { chunks } from '@/db/chunks';
 import { type Db, type Tables, toFlag } from '@/db/schema';
@@ -24,6 +27,9 @@ export interface AlarmRecord {
 
 type AlarmRow = Tables['alarms'];
 type RecipientRow = Tables['recipients'];
+
+/** What this node last wrote, by version. It spares each answer from reading back a thousand recipients. */
+const written = new LRUCache<string, AlarmRecord>({ max: 32 });
 
 export function unknownAlarm(): HttpError {
   return new HttpError(404, 'unknown_alarm', 'There is no such alarm.');
@@ -43,7 +49,7 @@ function toRecipientRow(alarm: Alarm, recipient: Recipient): RecipientRow {
   };
 }
 
-export function toRecord(row: AlarmRow, recipients: readonly RecipientRow[]): AlarmRecord {
+export function toRecord(row: AlarmRow, recipients: readonly RecipientRow[], aeds: readonly string[]): AlarmRecord {
   const { id, createdAt, requiredCpr, requiredAed, state, closeReason, latestRound: round } = row;
   const alarm: Alarm = {
     id,
@@ -61,26 +67,37 @@ export function toRecord(row: AlarmRow, recipients: readonly RecipientRow[]): Al
     alarm,
     incidentId: row.incidentId,
     victimAddressText: row.victimAddressText,
-    aeds: JSON.parse(row.aeds) as Aed[],
+    aeds: aeds.map((aed) => JSON.parse(aed) as Aed),
   };
 }
 
 export async function loadAlarm(db: Db, id: string): Promise<AlarmRecord> {
   const row = await db.selectFrom('alarms').selectAll().where('id', '=', id).executeTakeFirstOrThrow(unknownAlarm);
-  return toRecord(row, await db.selectFrom('recipients').selectAll().where('alarmId', '=', id).execute());
+  const known = written.get(row.version ?? '');
+  if (known) return known;
+
+  const recipients = await db.selectFrom('recipients').selectAll().where('alarmId', '=', id).execute();
+  const offered = await db.selectFrom('offeredAeds').select('aed').where('alarmId', '=', id).execute();
+  return toRecord(
+    row,
+    recipients,
+    offered.map(({ aed }) => aed)
+  );
 }
 
-export async function writeAlarm(db: Db, { alarm, incidentId, victimAddressText, aeds }: AlarmRecord): Promise<void> {
+/** The same transaction must bring the alarm's other rows in line with `record`. */
+export async function writeAlarm(db: Db, record: AlarmRecord): Promise<void> {
+  const { alarm, incidentId, victimAddressText } = record;
   const { id, createdAt, victim, requiredCpr, requiredAed, state, closeReason, round } = alarm;
-  const arrivals = alarm.recipients.flatMap(({ arrivedAt }) => arrivedAt ?? []);
+  const arrivals = alarm.recipients.map(({ arrivedAt }) => arrivedAt).filter((at) => at !== null);
   const changing = {
     state,
     closeReason,
     latestRound: round,
     leftOut: JSON.stringify(alarm.leftOut),
-    aeds: JSON.stringify(state === 'closed' ? [] : aeds),
     dueAt: nextDeadline(alarm),
     firstArrivalAt: arrivals.length > 0 ? Math.min(...arrivals) : null,
+    version: randomUUID(),
   };
   const fixed = { id, incidentId, createdAt, victimLat: victim.lat, victimLng: victim.lng, victimAddressText };
   await db
@@ -88,6 +105,14 @@ export async function writeAlarm(db: Db, { alarm, incidentId, victimAddressText,
     .values({ ...fixed, requiredCpr, requiredAed, ...changing })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(takeIncoming(changing)))
     .execute();
+  written.set(changing.version, record);
+}
+
+export async function replaceOfferedAeds(db: Db, alarmId: string, aeds: readonly Aed[]): Promise<void> {
+  await db.deleteFrom('offeredAeds').where('alarmId', '=', alarmId).execute();
+  for (const rows of chunks(aeds.map((aed) => ({ alarmId, aedId: aed.id, aed: JSON.stringify(aed) })))) {
+    await db.insertInto('offeredAeds').values(rows).execute();
+  }
 }
 
 export async function writeRecipients(db: Db, alarm: Alarm, recipients: readonly Recipient[]): Promise<void> {

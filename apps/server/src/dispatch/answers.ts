@@ -1,4 +1,11 @@
-import { type AnswerAction, answerAlarm, type Call, recipientOf, releaseVolunteer } from '@cpr-alert/core';
+import {
+  type AnswerAction,
+  answerAlarm,
+  type Call,
+  recipientOf,
+  releaseVolunteer,
+  stopFollowUps,
+} from '@cpr-alert/core';
 
 import { type Write } from '@/db/store';
 import { type Services } from '@/services';
@@ -50,6 +57,13 @@ export async function applyAnswer(services: Services, write: Write, answer: Answ
     }
   }
   return { call, refused };
+}
+
+/** A paused volunteer is chased no further, not even for an offer that is already running. */
+export async function leaveInPeace(services: Services, write: Write, volunteerId: string): Promise<void> {
+  for (const alarmId of await pendingAlarmIds(write, volunteerId)) {
+    await changeAlarm(services, write, alarmId, (alarm) => stopFollowUps(alarm, volunteerId));
+  }
 }
 
 /** Answers for a volunteer who is leaving for good, so that no alarm goes on counting on them. */

@@ -15,16 +15,17 @@ import { enqueue } from '@/outbox/enqueue';
 import { stampVolunteer } from '@/roster/stamps';
 import { type Services } from '@/services';
 
-import { type AlarmRecord, loadAlarm, writeAlarm, writeRecipients } from './alarm-rows';
+import { type AlarmRecord, loadAlarm, replaceOfferedAeds, writeAlarm, writeRecipients } from './alarm-rows';
 import { composeMessages } from './messages';
 
 export function lookAround(
   { aeds }: Services,
   { roster, moment }: Write,
-  victim: Position
+  victim: Position,
+  alreadyComing: readonly string[] = []
 ): Surroundings & { openAeds: Aed[] } {
   return {
-    ...roster.select(victim, moment),
+    ...roster.select(victim, moment, alreadyComing),
     openAeds: aeds.openNear(victim, ALARM_RADIUS_M + AED_REACH_M, moment.now),
   };
 }
@@ -35,18 +36,14 @@ function engagedIds(alarm: Alarm | null): string[] {
   );
 }
 
-function offeredAeds({ alarm, aeds }: AlarmRecord): Aed[] {
+function aedsOnOffer({ alarm, aeds }: AlarmRecord): Aed[] {
+  if (alarm.state === 'closed') return [];
   const byId = new Map(aeds.map((aed) => [aed.id, aed]));
   return [...new Set(alarm.recipients.map(({ aedId }) => aedId))].flatMap((id) => (id && byId.get(id)) || []);
 }
 
 /** Stores the step from `before` to `record.alarm`, with the messages and roster changes that follow from it. */
-export async function saveChange(
-  services: Services,
-  write: Write,
-  before: Alarm | null,
-  record: AlarmRecord
-): Promise<void> {
+export async function saveChange(write: Write, before: Alarm | null, record: AlarmRecord): Promise<void> {
   const { alarm } = record;
   const wasEngaged = engagedIds(before);
   const nowEngaged = engagedIds(alarm);
@@ -58,11 +55,14 @@ export async function saveChange(
   const changed = alarm.recipients.filter(
     (recipient) => !untouched.has(recipient) || busyChanged.has(recipient.volunteerId)
   );
+  const aedsChanged = alarm.round !== before?.round || alarm.state === 'closed';
+  const aeds = aedsChanged ? aedsOnOffer(record) : record.aeds;
 
-  await writeAlarm(write.db, { ...record, aeds: offeredAeds(record) });
+  await writeAlarm(write.db, { ...record, aeds });
+  if (aedsChanged) await replaceOfferedAeds(write.db, alarm.id, aeds);
   await writeRecipients(write.db, alarm, changed);
   for (const volunteerId of busyChanged) await stampVolunteer(write, volunteerId);
-  await enqueue(write, composeMessages(services, write, alarm, noticesBetween(before, alarm, write.moment.now)));
+  await enqueue(write, composeMessages(write, alarm, noticesBetween(before, alarm, write.moment.now)));
 }
 
 type Transition = (alarm: Alarm, lookAround: () => Surroundings) => Alarm;
@@ -77,12 +77,12 @@ export async function changeAlarm(
   const stored = await loadAlarm(write.db, alarmId);
   const aeds = [...stored.aeds];
   const alarm = transition(advanceAlarm(stored.alarm, write.moment.now), () => {
-    const surroundings = lookAround(services, write, stored.alarm.victim);
+    const surroundings = lookAround(services, write, stored.alarm.victim, engagedIds(stored.alarm));
     aeds.push(...surroundings.openAeds);
     return surroundings;
   });
 
   const record = { ...stored, alarm, aeds };
-  await saveChange(services, write, stored.alarm, record);
+  await saveChange(write, stored.alarm, record);
   return record;
 }

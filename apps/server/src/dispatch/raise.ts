@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { type AlarmInput, openAlarm } from '@cpr-alert/core';
 
 import { type Write } from '@/db/store';
 import { HttpError } from '@/http/errors';
 import { type Services } from '@/services';
 
+import { newAlarmId } from './alarm-id';
 import { type AlarmRecord, loadAlarm } from './alarm-rows';
 import { lookAround, saveChange } from './changes';
 
@@ -40,11 +39,11 @@ export async function raiseAlarm(
   const victim = { lat: input.victimLat, lng: input.victimLng };
   const surroundings = lookAround(services, write, victim);
   const alarm = openAlarm(
-    { id: randomUUID(), createdAt: write.moment.now, victim, requiredCpr, requiredAed },
+    { id: newAlarmId(write.moment.now, write.revision), createdAt: write.moment.now, victim, requiredCpr, requiredAed },
     surroundings
   );
 
   const record = { alarm, incidentId, victimAddressText, aeds: surroundings.openAeds };
-  await saveChange(services, write, null, record);
+  await saveChange(write, null, record);
   return { record, isNew: true };
 }

@@ -5,20 +5,28 @@ import { prepared } from '@/db/prepared';
 import { type Db, type Tables } from '@/db/schema';
 import { type Services } from '@/services';
 
+import { lastAlarmIdAt } from './alarm-id';
 import { toRecord, unknownAlarm } from './alarm-rows';
 import { toCall } from './calls';
 
 const TIMELINE_LENGTH = 200;
 
-type CallRow = Tables['recipients'] & Tables['alarms'];
+type CallRow = Tables['recipients'] & Tables['alarms'] & { aed: string | null };
 
 function callsOf(db: Db, volunteerId: string): SelectQueryBuilder<Tables, 'recipients' | 'alarms', CallRow> {
   return db
     .selectFrom('recipients')
     .innerJoin('alarms', 'alarms.id', 'alarmId')
     .selectAll()
+    .select(({ selectFrom }) =>
+      selectFrom('offeredAeds')
+        .select('aed')
+        .whereRef('offeredAeds.alarmId', '=', 'recipients.alarmId')
+        .whereRef('offeredAeds.aedId', '=', 'recipients.aedId')
+        .as('aed')
+    )
     .where('volunteerId', '=', volunteerId)
-    .orderBy('notifiedAt', 'desc')
+    .orderBy('alarmId', 'desc')
     .limit(TIMELINE_LENGTH);
 }
 
@@ -26,8 +34,8 @@ const latestCalls = prepared(callsOf);
 const oneCall = prepared((db, volunteerId: string, alarmId: string) =>
   callsOf(db, volunteerId).where('alarmId', '=', alarmId)
 );
-const callsSince = prepared((db, volunteerId: string, since: number) =>
-  callsOf(db, volunteerId).where('alarmId', 'in', db.selectFrom('alarms').select('id').where('createdAt', '>', since))
+const callsAfter = prepared((db, volunteerId: string, alarmId: string) =>
+  callsOf(db, volunteerId).where('alarmId', '>', alarmId)
 );
 
 // The inner query is what makes SQLite take the small index, and not read all of the alarm's recipients.
@@ -45,7 +53,7 @@ async function toCalls({ db, roster, store }: Services, rows: readonly CallRow[]
   const calls: Call[] = [];
   for (const row of rows) {
     const others = row.cancelReason === 'filled' && row.state !== 'closed' ? await onTheirWay(db, row.id) : [];
-    calls.push(toCall(toRecord(row, [row, ...others]), row.volunteerId, viewpoint));
+    calls.push(toCall(toRecord(row, [row, ...others], row.aed ? [row.aed] : []), row.volunteerId, viewpoint));
   }
   return calls;
 }
@@ -57,7 +65,7 @@ export async function listCalls(services: Services, volunteerId: string): Promis
 
 /** Those that can still change, at a cost that does not grow with the volunteer's years of service. */
 export async function listRecentCalls(services: Services, volunteerId: string): Promise<Call[]> {
-  return toCalls(services, await callsSince(services.db, volunteerId, services.clock.now() - HOUR_MS));
+  return toCalls(services, await callsAfter(services.db, volunteerId, lastAlarmIdAt(services.clock.now() - HOUR_MS)));
 }
 
 export async function readCall(services: Services, volunteerId: string, alarmId: string): Promise<Call> {

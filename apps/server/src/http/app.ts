@@ -77,6 +77,7 @@ export async function buildApi(
   });
 
   await api.register(async (scope: Api) => {
+    scope.addHook('onRequest', () => services.turns.wait());
     guardWithSession(scope, db);
     if (!settings.testEndpoints) await limitRate(scope, VOLUNTEER_LIMIT);
     for (const routes of VOLUNTEER_ROUTES) routes(scope, services);

@@ -1,4 +1,12 @@
-import { type DeviceInput, type Instant, isPaused, isStillTrue, SECOND_MS } from '@cpr-alert/core';
+import {
+  type CloseReason,
+  type DeviceInput,
+  type Instant,
+  isPaused,
+  isStillTrue,
+  type Recipient,
+  SECOND_MS,
+} from '@cpr-alert/core';
 import { type SelectQueryBuilder } from 'kysely';
 
 import { chunks } from '@/db/chunks';
@@ -9,9 +17,12 @@ import { parseDetails } from '@/volunteers/details';
 /** Longer than a send may take, so another node takes a message over only from one that has died. */
 const LEASE_MS = 10 * SECOND_MS;
 const RETRY_MS = 5 * SECOND_MS;
-const CLAIMED_AT_ONCE = 250;
+/** Few enough that an alarm never waits long behind the claims of the one before. */
+const CLAIMED_AT_ONCE = 100;
 
-export interface Claimed extends Omit<Tables['outbox'], 'dueAt'> {
+export interface Claimed
+  extends Omit<Tables['outbox'], 'dueAt'>, Pick<Recipient, 'distanceM' | 'locatedBy' | 'cancelReason'> {
+  readonly closeReason: CloseReason | null;
   readonly phone: string;
   readonly platform: DeviceInput['platform'] | null;
   readonly pushToken: string | null;
@@ -65,11 +76,13 @@ export async function claimDue(write: Write): Promise<Claimed[]> {
     .innerJoin('recipients', (join) =>
       join.onRef('recipients.alarmId', '=', 'outbox.alarmId').onRef('recipients.volunteerId', '=', 'outbox.volunteerId')
     )
+    .innerJoin('alarms', 'alarms.id', 'outbox.alarmId')
     .innerJoin('volunteers', 'volunteers.id', 'outbox.volunteerId')
     .innerJoin('slots', 'slots.id', 'detailsSlot')
     .leftJoin('devices', 'devices.volunteerId', 'outbox.volunteerId')
     .selectAll('outbox')
-    .select(['recipients.round as currentRound', 'response', 'content', 'pausedUntil', 'platform', 'pushToken'])
+    .select(['recipients.round as currentRound', 'response', 'distanceM', 'locatedBy', 'cancelReason', 'closeReason'])
+    .select(['content', 'pausedUntil', 'platform', 'pushToken'])
     .orderBy('outbox.dueAt')
     .orderBy('outbox.id')
     .limit(CLAIMED_AT_ONCE)

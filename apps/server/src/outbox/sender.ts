@@ -1,20 +1,26 @@
 import { type Instant } from '@cpr-alert/core';
+import pTimeout from 'p-timeout';
 
-import { type Notifier, SEND_TIMEOUT_MS } from '@/notify/notifier';
+import { SEND_TIMEOUT_MS } from '@/notify/notifier';
 import { toPushMessage } from '@/push/inbox';
 import { type Services } from '@/services';
 
 import { claimDue, type Claimed, hasDueMessages, removeMessages, retryLater } from './claims';
+import { textOf } from './texts';
+
+const STOP_PATIENCE_MS = 3000;
 
 interface Send {
   readonly giveUpAt: Instant;
   readonly controller: AbortController;
   outcome: 'sending' | 'sent' | 'failed';
+  ended?: Promise<void>;
 }
 
-async function handOver(notifier: Notifier, claimed: Claimed, signal: AbortSignal): Promise<void> {
-  const { phone, kind, alarmId, text, channel, platform, pushToken } = claimed;
-  const message = { phone, kind, alarmId, text };
+async function handOver(services: Services, claimed: Claimed, signal: AbortSignal): Promise<void> {
+  const { notifier } = services;
+  const { phone, kind, alarmId, channel, platform, pushToken } = claimed;
+  const message = { phone, kind, alarmId, text: textOf(services, claimed) };
   if (channel === 'sms') await notifier.sendSms(message, signal);
   else if (channel === 'voice') await notifier.placeCall(message, signal);
   else if (platform && pushToken) {
@@ -57,10 +63,12 @@ export class Sender {
     return [...this.#sends.values()].reduce((earliest, { giveUpAt }) => Math.min(earliest, giveUpAt), Infinity);
   }
 
-  /** Whatever is still on its way is sent again when its lease ends. */
+  /** Lets running sends finish, so that a clean stop repeats none. One that hangs is sent again when its lease ends. */
   async stop(): Promise<void> {
+    const running = [...this.#sends.values()].filter(({ outcome }) => outcome === 'sending');
+    await pTimeout(Promise.all(running.map(({ ended }) => ended)), { milliseconds: STOP_PATIENCE_MS, message: false });
     const sent = this.#idsOf('sent');
-    for (const { controller, outcome } of this.#sends.values()) if (outcome === 'sending') controller.abort();
+    for (const { controller } of running) controller.abort();
     if (sent.length > 0) await this.services.store.write((write) => removeMessages(write, sent));
   }
 
@@ -78,7 +86,7 @@ export class Sender {
   }
 
   #start(message: Claimed): void {
-    const { notifier, clock, log } = this.services;
+    const { clock, log } = this.services;
     const send: Send = {
       giveUpAt: clock.now() + SEND_TIMEOUT_MS,
       controller: new AbortController(),
@@ -86,7 +94,7 @@ export class Sender {
     };
     this.#sends.set(message.id, send);
 
-    void handOver(notifier, message, send.controller.signal)
+    send.ended = handOver(this.services, message, send.controller.signal)
       .then(
         () => (send.outcome = 'sent'),
         (error: unknown) => {

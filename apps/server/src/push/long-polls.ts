@@ -1,14 +1,16 @@
+import { type NoticeKind } from '@cpr-alert/core';
+
 import { type Db } from '@/db/schema';
 
 export interface Watch {
-  /** Resolves when there is a new push for the volunteer, the time is up, or the watch is ended. */
-  readonly done: Promise<void>;
+  /** Resolves to the kind of a new push for the volunteer, or to nothing when the time is up or the watch is ended. */
+  readonly done: Promise<NoticeKind | undefined>;
   end(): void;
 }
 
 /** The polls that this node is holding. It learns of new pushes from the table, so it hears those of every node. */
 export class LongPolls {
-  readonly #waiting = new Map<string, Set<() => void>>();
+  readonly #waiting = new Map<string, Set<(kind?: NoticeKind) => void>>();
   #lastSeenId = 0;
 
   constructor(private readonly db: Db) {}
@@ -17,12 +19,12 @@ export class LongPolls {
     const polls = this.#waiting.get(volunteerId) ?? new Set();
     this.#waiting.set(volunteerId, polls);
 
-    let resolve = (): void => {};
-    const done = new Promise<void>((resolveDone) => (resolve = resolveDone));
-    const end = (): void => {
+    let resolve: (kind?: NoticeKind) => void;
+    const done = new Promise<NoticeKind | undefined>((resolveDone) => (resolve = resolveDone));
+    const end = (kind?: NoticeKind): void => {
       clearTimeout(timer);
       if (polls.delete(end) && polls.size === 0) this.#waiting.delete(volunteerId);
-      resolve();
+      resolve(kind);
     };
     const timer = setTimeout(end, waitMs);
     polls.add(end);
@@ -33,15 +35,19 @@ export class LongPolls {
   async wakeForNewPushes(): Promise<void> {
     const pushes = await this.db
       .selectFrom('pushes')
-      .select(['id', 'volunteerId'])
+      .select(['id', 'volunteerId', 'kind'])
       .where('id', '>', this.#lastSeenId)
       .orderBy('id')
       .execute();
-    for (const { id, volunteerId } of pushes) {
+    for (const { id, volunteerId, kind } of pushes) {
       if (id <= this.#lastSeenId) continue;
       this.#lastSeenId = id;
-      for (const end of this.#waiting.get(volunteerId) ?? []) end();
+      for (const end of this.#waiting.get(volunteerId) ?? []) end(kind);
     }
+  }
+
+  forgetCursor(): void {
+    this.#lastSeenId = 0;
   }
 
   endAll(): void {

@@ -13,12 +13,14 @@ import { GroupCommit } from '@/db/group-commit';
 import { type Api, noContent } from '@/http/api';
 import { type Services } from '@/services';
 
-import { acknowledge, type Acknowledgement, listPushes } from './inbox';
+import { acknowledge, type Acknowledgement } from './acknowledgements';
+import { listPushes } from './inbox';
 
-export function pushRoutes(api: Api, { db, store, clock, longPolls }: Services): void {
+export function pushRoutes(api: Api, services: Services): void {
+  const { db, store, clock, longPolls, turns } = services;
   const acknowledgements = new GroupCommit((group: Acknowledgement[]) =>
     store.write(async (write) => {
-      await acknowledge(write, group);
+      await acknowledge(services, write, group);
       return group;
     })
   );
@@ -41,11 +43,11 @@ export function pushRoutes(api: Api, { db, store, clock, longPolls }: Services):
 
       // Watching starts before the first read, so a push that lands between the two is not missed.
       const watch = longPolls.watch(session.volunteerId, Math.min(query.waitS, LONGEST_POLL_S) * SECOND_MS);
-      reply.raw.once('close', watch.end);
+      reply.raw.once('close', () => watch.end());
       const waiting = await read();
       if (waiting.messages.length > 0 || query.waitS === 0) return waiting;
 
-      await watch.done;
+      await turns.wait({ urgent: (await watch.done) === 'alarm' });
       await requireSession(db, session.tokenHash);
       return read();
     }

@@ -11,6 +11,14 @@ const LOAD_PAGE_ROWS = 500;
 
 type Content = Omit<Tables['roster'], 'revision' | 'factsRevision'>;
 
+const pageAfter = prepared((db, volunteerId: string) =>
+  db
+    .selectFrom('roster')
+    .select(['volunteerId', 'facts', 'fixLat', 'fixLng', 'fixAt'])
+    .where('volunteerId', '>', volunteerId)
+    .orderBy('volunteerId')
+    .limit(LOAD_PAGE_ROWS)
+);
 const rowsSince = prepared((db, revision: number) =>
   db.selectFrom('roster').selectAll().where('revision', '>', revision)
 );
@@ -20,25 +28,32 @@ const rowsSince = prepared((db, revision: number) =>
  * writes go there, and come back here only through `catchUp`, once they are committed.
  */
 export class Roster {
-  readonly #seats = new Map<string, Seat>();
-  readonly #entries = new Entries();
-  readonly #grid = new Grid<Seat>();
+  #seats = new Map<string, Seat>();
+  #entries = new Entries();
+  #grid = new Grid<Seat>();
   #revision = 0;
 
+  get revision(): number {
+    return this.#revision;
+  }
+
+  /** Reads the whole table. Until it has, readers see what the roster held before. */
   async load(db: Db): Promise<void> {
     // Whatever changes while the pages are read has a later revision, so the catch-up reads it again.
-    const { revision } = await db.selectFrom('counter').select('revision').executeTakeFirstOrThrow();
-    const pages = db
+    const latest = await db
       .selectFrom('roster')
-      .select(['volunteerId', 'facts', 'fixLat', 'fixLng', 'fixAt'])
-      .orderBy('volunteerId')
-      .limit(LOAD_PAGE_ROWS);
+      .select('revision')
+      .orderBy('revision', 'desc')
+      .limit(1)
+      .executeTakeFirst();
+    const fresh = new Roster();
     for (let after: string | undefined = ''; after !== undefined;) {
-      const rows: Content[] = await pages.where('volunteerId', '>', after).execute();
-      for (const row of rows) this.#apply(row, true);
+      const rows: Content[] = await pageAfter(db, after);
+      for (const row of rows) fresh.#apply(row, true);
       after = rows.at(-1)?.volunteerId;
     }
-    this.#revision = revision;
+    [this.#seats, this.#entries, this.#grid] = [fresh.#seats, fresh.#entries, fresh.#grid];
+    this.#revision = latest?.revision ?? 0;
     await this.catchUp(db);
   }
 
@@ -54,8 +69,14 @@ export class Roster {
     }
   }
 
-  select(victim: Position, moment: Moment): Selection {
-    return selectVolunteers(this.#entries.distinct(this.#grid.near(victim, ALARM_RADIUS_M)), victim, moment);
+  /** Those in `exceptIds` are neither selected nor counted as left out. */
+  select(victim: Position, moment: Moment, exceptIds: readonly string[] = []): Selection {
+    const near = this.#entries.distinct(this.#grid.near(victim, ALARM_RADIUS_M));
+    return selectVolunteers(
+      exceptIds.length > 0 ? near.filter(({ id }) => !exceptIds.includes(id)) : near,
+      victim,
+      moment
+    );
   }
 
   get(volunteerId: string): RosterEntry | undefined {

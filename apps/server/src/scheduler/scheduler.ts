@@ -40,7 +40,8 @@ export class Scheduler {
 
   start(): void {
     this.#timer = setInterval(() => this.#wake(...(Object.keys(this.#jobs) as JobName[])), TICK_MS);
-    this.services.store.onMessages(() => this.#wake('polls', 'dispatch'));
+    this.services.store.on('messages', () => this.#wake('polls', 'dispatch'));
+    this.services.store.on('reloaded', () => this.services.longPolls.forgetCursor());
     this.#wake('dispatch');
   }
 

@@ -2,11 +2,13 @@ import {
   availabilityInputSchema,
   availabilitySchema,
   deviceInputSchema,
+  isPaused,
   profileInputSchema,
   profileSchema,
 } from '@cpr-alert/core';
 
 import { writeAs } from '@/auth/sessions';
+import { leaveInPeace } from '@/dispatch/answers';
 import { type Api, noContent } from '@/http/api';
 import { type Services } from '@/services';
 
@@ -51,7 +53,10 @@ export function accountRoutes(api: Api, services: Services): void {
       },
     },
     async ({ session, body }) => {
-      await writeAs(store, session, (write) => saveAvailability(write, session.volunteerId, body));
+      await writeAs(store, session, async (write) => {
+        await saveAvailability(write, session.volunteerId, body);
+        if (isPaused(body, write.moment)) await leaveInPeace(services, write, session.volunteerId);
+      });
       return { ...body, timeZone };
     }
   );

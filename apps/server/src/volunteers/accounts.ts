@@ -10,6 +10,8 @@ import { type Services } from '@/services';
 
 import { type Details, parseDetails, phoneTail, readDetails } from './details';
 
+const BLUR_M = 250;
+
 /** Without 0, 1, I, L and O, so that the code can be read out on scene. */
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
@@ -61,13 +63,18 @@ export async function eraseVolunteer(write: Write, volunteerId: string): Promise
   await stampVolunteer(write, volunteerId);
 }
 
-/** Each of their recipient rows gets an id of its own, so the rows lead neither to a person nor to each other. */
+/** Each row gets an id of its own, and loses what would lead to a house: an exact distance does, and so does an AED. */
 async function anonymiseCalls({ db }: Write, volunteerId: string): Promise<void> {
-  const calls = await db.selectFrom('recipients').select('alarmId').where('volunteerId', '=', volunteerId).execute();
-  for (const { alarmId } of calls) {
+  const calls = await db
+    .selectFrom('recipients')
+    .select(['alarmId', 'distanceM'])
+    .where('volunteerId', '=', volunteerId)
+    .execute();
+  for (const { alarmId, distanceM } of calls) {
+    await db.updateTable('alarms').set({ version: null }).where('id', '=', alarmId).execute();
     await db
       .updateTable('recipients')
-      .set({ volunteerId: randomUUID() })
+      .set({ volunteerId: randomUUID(), aedId: null, distanceM: BLUR_M * Math.max(1, Math.ceil(distanceM / BLUR_M)) })
       .where('alarmId', '=', alarmId)
       .where('volunteerId', '=', volunteerId)
       .execute();

@@ -1,4 +1,4 @@
-import { type AvailabilityBlock, type AvailabilityInput, isPaused } from '@cpr-alert/core';
+import { type AvailabilityBlock, type AvailabilityInput } from '@cpr-alert/core';
 
 import { notSignedIn } from '@/auth/sessions';
 import { type Db, toFlag } from '@/db/schema';
@@ -15,7 +15,7 @@ export async function readAvailability(db: Db, volunteerId: string): Promise<Ava
 }
 
 export async function saveAvailability(write: Write, volunteerId: string, input: AvailabilityInput): Promise<void> {
-  const { db, moment } = write;
+  const { db } = write;
   await db
     .updateTable('volunteers')
     .set({
@@ -25,15 +25,5 @@ export async function saveAvailability(write: Write, volunteerId: string, input:
     })
     .where('id', '=', volunteerId)
     .execute();
-
-  // A paused volunteer gets nothing on any channel, not even the follow-up of an offer that is already running.
-  if (isPaused(input, moment)) {
-    await db
-      .updateTable('recipients')
-      .set({ followUpAt: null })
-      .where('volunteerId', '=', volunteerId)
-      .where('response', '=', 'none')
-      .execute();
-  }
   await stampVolunteer(write, volunteerId);
 }

@@ -51,3 +51,14 @@ export function advanceAlarm(alarm: Alarm, now: Instant): Alarm {
   if (deadline === closingTime(alarm)) return closeAlarm(afterExpiry, 'timed_out');
   return advanceAlarm(followUp(afterExpiry, deadline, now), now);
 }
+
+/** A phone that has shown its alarm needs no SMS. Once the SMS has gone, the call follows all the same. */
+export function confirmShown(alarm: Alarm, roundByVolunteer: ReadonlyMap<string, number>): Alarm {
+  const wasShown = ({ volunteerId, round, channel }: Recipient): boolean =>
+    channel === 'push' && roundByVolunteer.get(volunteerId) === round;
+  return updateRecipients(alarm, wasShown, { followUpAt: null });
+}
+
+export function stopFollowUps(alarm: Alarm, volunteerId: string): Alarm {
+  return updateRecipients(alarm, (recipient) => recipient.volunteerId === volunteerId, { followUpAt: null });
+}

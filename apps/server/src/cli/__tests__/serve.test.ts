@@ -20,6 +20,7 @@ test.each([
   [{ CPR_PORT: 'http' }, 'CPR_PORT: must be a whole number'],
   [{ CPR_TIME_ZONE: 'Amsterdam' }, 'CPR_TIME_ZONE: must be an IANA time zone'],
   [{ CPR_COUNTRY: 'Holland' }, 'CPR_COUNTRY: must be a country code'],
+  [{ CPR_TRUST_PROXY: 'true' }, 'CPR_TRUST_PROXY: must be addresses'],
   [{ CPR_NOTIFIER: 'missing.js' }, 'CPR_NOTIFIER: cannot load'],
 ])('serve refuses %j', async (env, cause) => {
   const { exitCode, stderr } = await runCommand(['serve'], { CPR_DATA_DIR: ':memory:', CPR_PORT: '0', ...env });

@@ -55,6 +55,7 @@ export async function createVolunteerTables(db: Kysely<unknown>, dialect: StoreD
     .addColumn('availableNow', 'smallint', (column) => column.notNull().defaultTo(0))
     .addColumn('blocks', 'text', (column) => column.notNull().defaultTo('[]'))
     .addColumn('region', 'text')
+    .$call(dialect.clustered)
     .execute();
   await schema.createIndex('volunteersByPhoneTail').on('volunteers').column('phoneTail').execute();
   await schema.createIndex('volunteersByRegion').on('volunteers').columns(['region', 'registeredAt']).execute();
@@ -77,6 +78,7 @@ export async function createVolunteerTables(db: Kysely<unknown>, dialect: StoreD
     .addColumn('pushToken', 'text', required)
     .addColumn('locationMode', 'text', required)
     .addColumn('notificationsAllowed', 'smallint', required)
+    .$call(dialect.clustered)
     .execute();
 
   await schema

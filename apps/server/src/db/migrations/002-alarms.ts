@@ -31,11 +31,19 @@ export async function createAlarmTables({ schema }: Kysely<unknown>, dialect: St
     .addColumn('dueAt', 'bigint')
     .addColumn('firstArrivalAt', 'bigint')
     .addColumn('region', 'text')
-    .addColumn('aeds', 'text', required)
+    .addColumn('version', 'text')
     .execute();
-  await schema.createIndex('alarmsByAge').on('alarms').columns(['createdAt', 'id']).execute();
   await schema.createIndex('alarmsByDueTime').on('alarms').column('dueAt').execute();
   await schema.createIndex('alarmsByRegion').on('alarms').columns(['region', 'createdAt', 'firstArrivalAt']).execute();
+
+  await schema
+    .createTable('offeredAeds')
+    .addColumn('alarmId', 'text', required)
+    .addColumn('aedId', 'text', required)
+    .addColumn('aed', 'text', required)
+    .addPrimaryKeyConstraint('offeredAedsKey', ['alarmId', 'aedId'])
+    .$call(dialect.clustered)
+    .execute();
 
   await schema
     .createTable('recipients')
@@ -59,7 +67,7 @@ export async function createAlarmTables({ schema }: Kysely<unknown>, dialect: St
     .addPrimaryKeyConstraint('recipientsKey', ['alarmId', 'volunteerId'])
     .$call(dialect.clustered)
     .execute();
-  await schema.createIndex('recipientsByVolunteer').on('recipients').column('volunteerId').execute();
+  await schema.createIndex('recipientsByVolunteer').on('recipients').columns(['volunteerId', 'alarmId']).execute();
   await schema
     .createIndex('engagedByAlarm')
     .on('recipients')
@@ -78,7 +86,7 @@ export async function createAlarmTables({ schema }: Kysely<unknown>, dialect: St
     .createTable('outbox')
     .$call(messageColumns)
     .addColumn('channel', 'text', required)
-    .addColumn('text', 'text', required)
+    .addColumn('mayGoUntil', 'bigint', required)
     .addColumn('dueAt', 'bigint', required)
     .$call(dialect.clustered)
     .execute();

@@ -170,6 +170,21 @@ test('at 45 minutes the alarm closes for good, and frees whoever went', async ()
   expect(await volunteer.timeline()).toMatchObject([{ id: next.id, response: 'none' }, { id: alarm.id }]);
 });
 
+test('calls are listed newest first, also those of the same millisecond', async () => {
+  const { story, alarm, volunteers } = await alarmFor([100]);
+  const ids = [alarm.id];
+  while (ids.length < 8) ids.unshift((await story.raise()).id);
+  await story.expectSent({ 'push alarm': Array(7).fill(volunteers[0]) });
+  expect((await volunteers[0].timeline()).map(({ id }) => id)).toEqual(ids);
+});
+
+test("a later round does not count the alarm's own responders as left out", async () => {
+  const { story, alarm, volunteers } = await alarmFor([100, 200]);
+  for (const volunteer of volunteers) await volunteer.answer(alarm, 'accept');
+  await volunteers[0].answer(alarm, 'withdraw');
+  expect(await story.report(alarm)).toEqual(expect.objectContaining({ round: 2, leftOut: {} }));
+});
+
 test('the recent calls are those of the last hour', async () => {
   const { story, alarm, volunteers } = await alarmFor([100]);
   const recent = () => volunteers[0].call('GET', '/alarms?scope=recent');

@@ -14,7 +14,7 @@ const rejects: Fault = () => Promise.reject(new Error('The provider said no'));
 const hangs: Fault = () => new Promise(() => {});
 
 /** Three volunteers who are reached by SMS, of whom the nearest is behind a fault until it is mended. */
-async function withFault(fault: Fault, settings = {}) {
+async function withFault(fault: Fault, settings = {}, needs = {}) {
   const faults = new Map<string, Fault>();
   const send = ({ phone }: Message, signal: AbortSignal) => faults.get(phone)?.(signal) ?? Promise.resolve();
   const story = await startStory({ settings, notifier: { ...silentNotifier, sendSms: send } });
@@ -22,7 +22,7 @@ async function withFault(fault: Fault, settings = {}) {
   for (const metres of [100, 200, 300]) volunteers.push(await story.volunteer({ addresses: [addressAt(metres)] }));
   const [unlucky, ...others] = volunteers;
   faults.set(unlucky.phone, fault);
-  const alarm = await story.raise();
+  const alarm = await story.raise(needs);
   await story.expectSent({ 'sms alarm': volunteers });
   return { story, alarm, unlucky, others, mend: () => faults.clear() };
 }
@@ -68,6 +68,34 @@ test('a cancellation waits for the alarm in flight, which is then dropped and no
 
   await story.expectSent({ 'sms cancel': [unlucky] });
   await story.advance(3600);
+});
+
+test('a retried cancellation no longer invites a nearer volunteer once the scene is unsafe', async () => {
+  const { story, alarm, unlucky, others, mend } = await withFault(rejects, {}, { requiredCpr: 1 });
+  await others[0].answer(alarm, 'accept');
+  await story.advance(5);
+  const [, invitation] = await story.expectSent({ 'sms cancel': [others[1], unlucky] });
+  expect(invitation.text).toContain('may still go');
+
+  await story.end(alarm, 'unsafe_scene');
+  mend();
+  await story.advance(5);
+
+  const [, retry] = await story.expectSent({ 'sms close': [others[0]], 'sms cancel': [unlucky] });
+  expect(retry.text).toBe('CPR Alert: you are no longer needed. The scene is unsafe. Stay away.');
+});
+
+test('a clean stop waits for a slow send, so that the next server does not repeat it', async () => {
+  const { settings } = await newStore();
+  let finishSend!: () => void;
+  const { story } = await withFault(() => new Promise((resolve) => (finishSend = resolve)), settings);
+
+  const stopped = story.finish();
+  await expect.poll(() => fetch(`${story.url}/health`).catch(() => 'refused')).toBe('refused');
+  finishSend();
+  await stopped;
+
+  await (await startStory({ settings })).advance(59);
 });
 
 test('a cancellation is retried for ten minutes', async () => {

@@ -1,0 +1,37 @@
+import { confirmShown } from '@cpr-alert/core';
+
+import { chunks } from '@/db/chunks';
+import { type Tables } from '@/db/schema';
+import { type Write } from '@/db/store';
+import { changeAlarm } from '@/dispatch/changes';
+import { type Services } from '@/services';
+
+export interface Acknowledgement {
+  readonly volunteerId: string;
+  readonly ids: readonly number[];
+}
+
+/** Removes the pushes named, as far as they are those of whoever names them. */
+async function takePushes({ db }: Write, acknowledgements: readonly Acknowledgement[]): Promise<Tables['pushes'][]> {
+  const named = new Set(acknowledgements.flatMap(({ volunteerId, ids }) => ids.map((id) => `${volunteerId} ${id}`)));
+  const taken: Tables['pushes'][] = [];
+  for (const ids of chunks(acknowledgements.flatMap((acknowledgement) => acknowledgement.ids))) {
+    const pushes = await db.selectFrom('pushes').selectAll().where('id', 'in', ids).orderBy('id').execute();
+    taken.push(...pushes.filter(({ id, volunteerId }) => named.has(`${volunteerId} ${id}`)));
+  }
+  for (const ids of chunks(taken.map(({ id }) => id))) await db.deleteFrom('pushes').where('id', 'in', ids).execute();
+  return taken;
+}
+
+export async function acknowledge(
+  services: Services,
+  write: Write,
+  acknowledgements: readonly Acknowledgement[]
+): Promise<void> {
+  const offers = (await takePushes(write, acknowledgements)).filter(({ kind }) => kind === 'alarm');
+  for (const alarmId of new Set(offers.map((offer) => offer.alarmId))) {
+    const shown = offers.filter((offer) => offer.alarmId === alarmId);
+    const rounds = new Map(shown.map(({ volunteerId, round }) => [volunteerId, round]));
+    await changeAlarm(services, write, alarmId, (alarm) => confirmShown(alarm, rounds));
+  }
+}
