@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { getAddresses } from '@/api/account';
 import { getAeds } from '@/api/region';
+import { coalesced } from '@/lib/async';
 import { serverNow } from '@/lib/clock';
 import { givesPrecisePosition } from '@/services/location/access';
 import { locator } from '@/services/location/locator';
@@ -43,8 +44,8 @@ export const useAedsStore = createCachedStore({
 });
 
 /** Fills an empty list for use offline. Unasked, it uses the position only while the volunteer is available. */
-export async function prefetchAeds(): Promise<void> {
+export const prefetchAeds = coalesced(async () => {
   const { data, refresh, fillFromAddress } = useAedsStore.getState();
   if (data?.origin) return;
   await (isAvailableAt(serverNow()) ? refresh() : fillFromAddress().catch(() => undefined));
-}
+});
