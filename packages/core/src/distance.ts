@@ -5,6 +5,7 @@ export interface Position {
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METRES_PER_DEGREE_NORTH = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Haversine distance, unrounded. */
 export function distanceM(from: Position, to: Position): number {

@@ -1,4 +1,4 @@
-import { distanceM, type Position } from './distance';
+import { distanceM, METRES_PER_DEGREE_NORTH, type Position } from './distance';
 import { type Selected } from './selection';
 
 export const AED_REACH_M = 500;
@@ -31,8 +31,9 @@ type LastLeg<Aed> = readonly [aed: Aed, toVictimM: number];
 function bestOption<Aed extends AedSite>(volunteer: Selected, lastLegs: readonly LastLeg<Aed>[]): AedOption<Aed>[] {
   let best: AedOption<Aed> | undefined;
   for (const [aed, toVictimM] of lastLegs) {
-    // By the triangle inequality this one is out of reach, which spares most of the trigonometry.
-    if (Math.abs(toVictimM - volunteer.distanceM) > AED_REACH_M + 1) continue;
+    // Both differences are at most the distance between them, so this spares most of the trigonometry.
+    const northM = (aed.lat - volunteer.position.lat) * METRES_PER_DEGREE_NORTH;
+    if (Math.max(Math.abs(northM), Math.abs(toVictimM - volunteer.distanceM)) > AED_REACH_M + 1) continue;
     const toAedM = distanceM(volunteer.position, aed);
     if (toAedM > AED_REACH_M || toAedM >= volunteer.distanceM) continue;
     if (!best || toAedM + toVictimM < best.pathM) best = { volunteer, aed, pathM: toAedM + toVictimM };

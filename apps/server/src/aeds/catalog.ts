@@ -3,13 +3,12 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import {
   type Aed,
   distanceM,
-  EARTH_RADIUS_M,
   type Instant,
+  METRES_PER_DEGREE_NORTH,
   type Moment,
   momentAt,
   type NearbyAed,
   type Position,
-  RADIANS_PER_DEGREE,
 } from '@cpr-alert/core';
 
 import { type ImportedTables } from '@/db/imported-tables';
@@ -21,7 +20,6 @@ import { spotOf } from './load';
 import { ALWAYS, BY_CALENDAR, compile, type IsOpen } from './schedule';
 
 const ROWS_PER_READ = 500;
-const METRES_PER_DEGREE_NORTH = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 type Row = ImportedTables['aeds'];
 
@@ -37,8 +35,9 @@ function toAed({ id, lat, lng, locationDescription, accessNotes, openingHours, l
 /** Every imported AED, in memory, so that an alarm needs no query to find the open ones. */
 export class AedCatalog {
   #importIds: number[] = [];
-  #aeds: Aed[] = [];
-  #grid = new Grid<Listed>();
+  #listed: Listed[] = [];
+  /** Holds indexes into the list. */
+  #grid = new Grid();
 
   constructor(
     private readonly db: Db,
@@ -51,11 +50,11 @@ export class AedCatalog {
     let published = await this.#published();
     while (published.join() !== this.#importIds.join()) {
       const importIds = published;
-      const { aeds, grid } = await this.#read(importIds);
+      const { listed, grid } = await this.#read(importIds);
       // An import that was replaced meanwhile may have lost rows under our hands.
       published = await this.#published();
       if (published.join() !== importIds.join()) continue;
-      [this.#importIds, this.#aeds, this.#grid] = [importIds, aeds, grid];
+      [this.#importIds, this.#listed, this.#grid] = [importIds, listed, grid];
     }
   }
 
@@ -63,6 +62,7 @@ export class AedCatalog {
     const moment = momentAt(now, this.timeZone);
     return this.#grid
       .near(position, radiusM)
+      .map((index) => this.#listed[index] as Listed)
       .filter(({ aed, isOpen }) => distanceM(position, aed) <= radiusM && isOpen(moment))
       .map(({ aed }) => aed);
   }
@@ -76,7 +76,7 @@ export class AedCatalog {
       cutOffM = best[count - 1]?.metres ?? Infinity;
     };
 
-    for (const aed of this.#aeds) {
+    for (const { aed } of this.#listed) {
       if (Math.abs(aed.lat - position.lat) * METRES_PER_DEGREE_NORTH > cutOffM) continue;
       const metres = distanceM(position, aed);
       if (metres < cutOffM && best.push({ aed, metres }) === 2 * count) trim();
@@ -90,9 +90,9 @@ export class AedCatalog {
   }
 
   /** The newest import comes first, and hides an older one's AED with the same id or on the same spot. */
-  async #read(importIds: readonly number[]): Promise<{ aeds: Aed[]; grid: Grid<Listed> }> {
-    const aeds: Aed[] = [];
-    const grid = new Grid<Listed>();
+  async #read(importIds: readonly number[]): Promise<{ listed: Listed[]; grid: Grid }> {
+    const listed: Listed[] = [];
+    const grid = new Grid();
     const claimedBy = new Map<string, number>();
     const today = momentAt(Date.now(), this.timeZone);
     const compiled = new Map<string, IsOpen>();
@@ -107,13 +107,12 @@ export class AedCatalog {
           const hours = row.schedule === BY_CALENDAR ? row.openingHours : row.schedule;
           const isOpen = compiled.get(hours) ?? (await this.#compile(row, today));
           compiled.set(hours, isOpen);
-          const aed = toAed(row);
-          aeds.push(aed);
-          grid.add({ aed, isOpen }, aed);
+          grid.add(listed.length, row);
+          listed.push({ aed: toAed(row), isOpen });
         }
       }
     }
-    return { aeds, grid };
+    return { listed, grid };
   }
 
   async #compile({ schedule, openingHours }: Row, today: Moment): Promise<IsOpen> {

@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { Kysely } from 'kysely';
@@ -28,7 +28,7 @@ async function dialectFor({ dataDir, databaseUrl }: Location): Promise<StoreDial
 
   // SQLite gives its log the mode of this file, so personal data is never readable by other users.
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  writeFileSync(sqliteFile(dataDir), '', { flag: 'a', mode: 0o600 });
+  if (!existsSync(sqliteFile(dataDir))) writeFileSync(sqliteFile(dataDir), '', { flag: 'a', mode: 0o600 });
   return sqliteDialect(sqliteFile(dataDir));
 }
 

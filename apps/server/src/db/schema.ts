@@ -77,7 +77,7 @@ export interface Tables extends ImportedTables {
     revision: number;
     factsRevision: number;
     /** Null is the tombstone of a deleted account. */
-    facts: Json | null;
+    facts: string | null;
     fixLat: number | null;
     fixLng: number | null;
     fixAt: Instant | null;

@@ -42,6 +42,7 @@ export function callRoutes(api: Api, services: Services): void {
   api.post(
     '/alarms/:id/respond',
     {
+      config: { lane: 'urgent' },
       schema: {
         summary: 'Accept, decline, withdraw or arrive',
         params: idParams,

@@ -55,6 +55,8 @@ export async function buildApi(
   const { db, log, settings } = services;
   const api: Api = fastify({
     loggerInstance: log as FastifyBaseLogger,
+    // No line is logged per request id, and a logger for each held poll adds up.
+    childLoggerFactory: (logger) => logger,
     logController: new LogController({ disableRequestLogging: true }),
     return503OnClosing: false,
     bodyLimit: BODY_LIMIT_BYTES,
@@ -77,7 +79,7 @@ export async function buildApi(
   });
 
   await api.register(async (scope: Api) => {
-    scope.addHook('onRequest', () => services.turns.wait());
+    scope.addHook('onRequest', (request) => services.turns.wait(request.routeOptions.config.lane));
     guardWithSession(scope, db);
     if (!settings.testEndpoints) await limitRate(scope, VOLUNTEER_LIMIT);
     for (const routes of VOLUNTEER_ROUTES) routes(scope, services);

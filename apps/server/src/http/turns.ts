@@ -1,22 +1,35 @@
+/** In the order in which they are served: an alarm for a held poll, polls and answers, and all else. */
+const LANES = ['alarm', 'urgent', 'normal'] as const;
+export type Lane = (typeof LANES)[number];
+
+/** Routine requests are cheaper a few at a time. */
+const PER_TURN: Record<Lane, number> = { alarm: 1, urgent: 1, normal: 12 };
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    lane?: Lane;
+  }
+}
+
 /**
- * Lets waiting requests go on one per turn of the event loop. A thousand phones react to an alarm at once. Served in
+ * Lets waiting requests go on a few per turn of the event loop. A thousand phones react to an alarm at once. Served in
  * one turn, they would keep the control room's next request, which never waits here, from even being read.
  */
 export class Turns {
-  readonly #urgent: (() => void)[] = [];
-  readonly #others: (() => void)[] = [];
+  readonly #waiting: Record<Lane, (() => void)[]> = { alarm: [], urgent: [], normal: [] };
 
-  wait({ urgent = false } = {}): Promise<void> {
-    if (this.#isEmpty()) setImmediate(() => this.#admitOne());
-    return new Promise((admit) => (urgent ? this.#urgent : this.#others).push(admit));
+  wait(lane: Lane = 'normal'): Promise<void> {
+    if (!this.#nextLane()) setImmediate(() => this.#admit());
+    return new Promise((admit) => this.#waiting[lane].push(admit));
   }
 
-  #admitOne(): void {
-    (this.#urgent.shift() ?? this.#others.shift())?.();
-    if (!this.#isEmpty()) setImmediate(() => this.#admitOne());
+  #admit(): void {
+    const lane = this.#nextLane();
+    if (lane) for (const admit of this.#waiting[lane].splice(0, PER_TURN[lane])) admit();
+    if (this.#nextLane()) setImmediate(() => this.#admit());
   }
 
-  #isEmpty(): boolean {
-    return this.#urgent.length + this.#others.length === 0;
+  #nextLane(): Lane | undefined {
+    return LANES.find((lane) => this.#waiting[lane].length > 0);
   }
 }

@@ -28,7 +28,7 @@ export function pushRoutes(api: Api, services: Services): void {
   api.get(
     '/push',
     {
-      config: { routine: true },
+      config: { routine: true, lane: 'urgent' },
       schema: {
         summary: 'Wait for alarms, cancellations and closings',
         querystring: pushQuerySchema,
@@ -47,7 +47,7 @@ export function pushRoutes(api: Api, services: Services): void {
       const waiting = await read();
       if (waiting.messages.length > 0 || query.waitS === 0) return waiting;
 
-      await turns.wait({ urgent: (await watch.done) === 'alarm' });
+      await turns.wait((await watch.done) === 'alarm' ? 'alarm' : 'urgent');
       await requireSession(db, session.tokenHash);
       return read();
     }

@@ -4,7 +4,7 @@ import { prepared } from '@/db/prepared';
 import { type Db, type Tables } from '@/db/schema';
 
 import { Entries, type Seat } from './entries';
-import { decodeFacts, type RosterEntry } from './facts';
+import { type RosterEntry } from './facts';
 import { Grid } from './grid';
 
 const LOAD_PAGE_ROWS = 500;
@@ -30,7 +30,7 @@ const rowsSince = prepared((db, revision: number) =>
 export class Roster {
   #seats = new Map<string, Seat>();
   #entries = new Entries();
-  #grid = new Grid<Seat>();
+  #grid = new Grid();
   #revision = 0;
 
   get revision(): number {
@@ -102,9 +102,8 @@ export class Roster {
 
     if (seat === undefined) this.#seats.set(volunteerId, (seat = this.#entries.add(volunteerId)));
     if (factsChanged) {
-      const decoded = decodeFacts(facts);
-      this.#entries.setFacts(seat, decoded);
-      for (const address of decoded.addresses) this.#grid.add(seat, address);
+      this.#entries.setFacts(seat, facts);
+      for (const address of this.#entries.at(seat).addresses) this.#grid.add(seat, address);
     }
     const fix = lat === null || lng === null || at === null ? null : { lat, lng, at };
     this.#entries.setFix(seat, fix);

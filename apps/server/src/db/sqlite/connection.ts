@@ -7,7 +7,6 @@ const PRAGMAS = [
   'synchronous = FULL',
   'secure_delete = ON',
   'foreign_keys = ON',
-  'cache_size = -32000',
   // Only a backstop: checkpoints belong on the other thread, and waiting for a lock belongs in the driver.
   'wal_autocheckpoint = 10000',
   'busy_timeout = 5',

@@ -58,14 +58,12 @@ it('leaves no trace of a deleted account in any table or file of the running ser
     const name = { firstName: `Wilhelmina-${edit}`, lastName: `Vergetelheid-${edit}` };
     const address = { ...addressAt(metres), street: `${addressAt(metres).street} achter`, label: `Attic-${edit}` };
     await leaver.call('PUT', '/profile', story.profile(name));
-    const { lat } = await leaver.call<Address>('PUT', `/addresses/${home?.id}`, address);
+    await leaver.call('PUT', `/addresses/${home?.id}`, address);
     await upload(leaver, await noisyPicture(200).png().toBuffer());
     Object.assign(traces, piecesOf(`${edit} photo`, await download(leaver)));
     for (const [field, text] of Object.entries({ ...name, street: address.street, label: address.label })) {
       traces[`${edit} ${field}`] = text;
     }
-    // As the roster writes it. The gazetteer has the same number, but not after a bracket.
-    traces[`${edit} position`] = `[${lat},`;
     await addOthers(story, 100);
   }
 
@@ -82,8 +80,9 @@ it('leaves no trace of a deleted account in any table or file of the running ser
   await leaver.call('DELETE', '/account');
 
   expect(found(await tableBytes(db))).toEqual([]);
-  // Bare coordinates are not kept in a slot, so SQLite may leave a stray copy of them.
-  expect(found(folderBytes(settings.dataDir)).filter((name) => !name.endsWith('position'))).toEqual([]);
+  expect(found(folderBytes(settings.dataDir))).toEqual([]);
+  const tombstone = await db.selectFrom('roster').selectAll().where('volunteerId', '=', leaver.id).executeTakeFirst();
+  expect(tombstone).toMatchObject({ facts: null, fixLat: null, fixLng: null });
   const { recipients } = await story.report(alarm);
   expect(recipients).toMatchObject([{ response: 'withdrawn', volunteerId: expect.not.stringContaining(leaver.id) }]);
 });
