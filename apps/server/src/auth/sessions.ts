@@ -1,3 +1,4 @@
+import { chunks } from '@/db/chunks';
 import { prepared } from '@/db/prepared';
 import { type Db } from '@/db/schema';
 import { randomSecret, sha256 } from '@/db/secrets';
@@ -52,17 +53,17 @@ export function writeAs<Result>(
 
 /** Those of these sessions that have not ended, by token hash. */
 export async function liveSessions(db: Db, sessions: readonly Session[]): Promise<Set<string>> {
-  const live = await db
-    .selectFrom('sessions')
-    .select('tokenHash')
-    .where(
-      'tokenHash',
-      'in',
-      sessions.map(({ tokenHash }) => tokenHash)
-    )
-    .where('replaced', '=', 0)
-    .execute();
-  return new Set(live.map(({ tokenHash }) => tokenHash));
+  const live = new Set<string>();
+  for (const hashes of chunks(sessions.map(({ tokenHash }) => tokenHash))) {
+    const rows = await db
+      .selectFrom('sessions')
+      .select('tokenHash')
+      .where('tokenHash', 'in', hashes)
+      .where('replaced', '=', 0)
+      .execute();
+    for (const { tokenHash } of rows) live.add(tokenHash);
+  }
+  return live;
 }
 
 /** Ends the volunteer's earlier sign-ins, and says whether there were any. */

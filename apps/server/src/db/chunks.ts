@@ -1,6 +1,11 @@
-/** Rows to a statement: far below either database's limit on parameters, and few enough shapes to keep prepared. */
-const ROWS_PER_STATEMENT = 250;
+/** Far below either database's limit on parameters. */
+const LARGE = 256;
+const SMALL = 32;
 
-export function* chunks<Item>(items: readonly Item[], size: number = ROWS_PER_STATEMENT): Generator<[Item, ...Item[]]> {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size) as [Item, ...Item[]];
+/** Splits rows over statements of a few sizes only: each size has to be prepared, which for a long one is costly. */
+export function* chunks<Item>(items: readonly Item[]): Generator<[Item, ...Item[]]> {
+  for (let start = 0; start < items.length;) {
+    const size = items.length - start >= LARGE ? LARGE : SMALL;
+    yield items.slice(start, (start += size)) as [Item, ...Item[]];
+  }
 }

@@ -2,7 +2,7 @@ import { answerInputSchema, type Call, callSchema, callsQuerySchema, refusedAnsw
 import { z } from 'zod';
 
 import { writeAs } from '@/auth/sessions';
-import { type Api, idParams } from '@/http/api';
+import { type Api, idParams, sentAsBuilt } from '@/http/api';
 import { type Services } from '@/services';
 
 import { applyAnswer } from './answers';
@@ -20,6 +20,7 @@ export function callRoutes(api: Api, services: Services): void {
   api.get(
     '/alarms',
     {
+      ...sentAsBuilt,
       config: { routine: true },
       schema: {
         summary: 'List your latest calls, newest first',

@@ -1,6 +1,6 @@
 import { alarmInputSchema, closeAlarm, endInputSchema, reportSchema } from '@cpr-alert/core';
 
-import { type Api, idParams } from '@/http/api';
+import { type Api, idParams, sentAsBuilt } from '@/http/api';
 import { type Services } from '@/services';
 
 import { loadAlarm } from './alarm-rows';
@@ -14,6 +14,7 @@ export function controlRoomRoutes(api: Api, services: Services): void {
   api.post(
     '/dispatch/alarms',
     {
+      ...sentAsBuilt,
       schema: {
         summary: 'Raise an alarm; a repeat of the same incident alerts nobody twice',
         body: alarmInputSchema,

@@ -20,4 +20,7 @@ export type Api = FastifyInstance<
 /** Any id that is not ours gets a 404, so this only keeps out what a database could not compare. */
 export const idParams = z.object({ id: z.string().regex(/^[^\0]*$/) });
 
+/** For a frequent or large reply that is built field by field, and so has nothing for its schema to strip. */
+export const sentAsBuilt = { serializerCompiler: () => (reply: unknown) => JSON.stringify(reply) };
+
 export const noContent = { 204: z.undefined().describe('Done') };

@@ -20,6 +20,7 @@ export async function limitRate(api: Api, { perMinute, keyOf }: Limit): Promise<
     max: perMinute,
     timeWindow: MINUTE_MS,
     keyGenerator: keyOf,
+    addHeadersOnExceeding: { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false },
     errorResponseBuilder: (_, { ttl }) => tooManyRequests('rate_limited', 'Too many requests.', ttl),
   });
 }

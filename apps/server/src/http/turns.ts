@@ -2,8 +2,8 @@
 const LANES = ['alarm', 'urgent', 'normal'] as const;
 export type Lane = (typeof LANES)[number];
 
-/** Routine requests are cheaper a few at a time. */
-const PER_TURN: Record<Lane, number> = { alarm: 1, urgent: 1, normal: 12 };
+/** Requests are cheaper a few at a time, but an answer is slow enough to go alone. */
+const PER_TURN: Record<Lane, number> = { alarm: 8, urgent: 1, normal: 12 };
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -2,7 +2,7 @@ import { locationInputSchema, locationReplySchema } from '@cpr-alert/core';
 
 import { notSignedIn } from '@/auth/sessions';
 import { GroupCommit } from '@/db/group-commit';
-import { type Api } from '@/http/api';
+import { type Api, sentAsBuilt } from '@/http/api';
 import { type Services } from '@/services';
 
 import { type LocationPost, storeFixes } from './fixes';
@@ -13,6 +13,7 @@ export function locationRoutes(api: Api, { store }: Services): void {
   api.post(
     '/device/location',
     {
+      ...sentAsBuilt,
       config: { routine: true },
       schema: { summary: 'Report where you are', body: locationInputSchema, response: { 200: locationReplySchema } },
     },

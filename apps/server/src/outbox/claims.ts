@@ -18,7 +18,7 @@ import { parseDetails } from '@/volunteers/details';
 const LEASE_MS = 10 * SECOND_MS;
 const RETRY_MS = 5 * SECOND_MS;
 /** Few enough that an alarm never waits long behind the claims of the one before. */
-const CLAIMED_AT_ONCE = 100;
+const CLAIMED_AT_ONCE = 64;
 
 export interface Claimed
   extends Omit<Tables['outbox'], 'dueAt'>, Pick<Recipient, 'distanceM' | 'locatedBy' | 'cancelReason'> {

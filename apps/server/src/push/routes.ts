@@ -10,7 +10,7 @@ import {
 
 import { requireSession } from '@/auth/sessions';
 import { GroupCommit } from '@/db/group-commit';
-import { type Api, noContent } from '@/http/api';
+import { type Api, noContent, sentAsBuilt } from '@/http/api';
 import { type Services } from '@/services';
 
 import { acknowledge, type Acknowledgement } from './acknowledgements';
@@ -28,6 +28,7 @@ export function pushRoutes(api: Api, services: Services): void {
   api.get(
     '/push',
     {
+      ...sentAsBuilt,
       config: { routine: true, lane: 'urgent' },
       schema: {
         summary: 'Wait for alarms, cancellations and closings',

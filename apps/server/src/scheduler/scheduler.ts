@@ -76,6 +76,7 @@ export class Scheduler {
   async #dispatchWhatIsDue(): Promise<void> {
     for (let didWork = true; didWork;) {
       // Replies that are ready, above all those to long polls, go out before more work is taken on.
+      await this.#jobs.polls.idle();
       await yieldToOthers();
       const appliedDeadlines = await applyDueDeadlines(this.services);
       didWork = (await this.#sender.step()) || appliedDeadlines;
