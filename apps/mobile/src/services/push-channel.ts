@@ -2,7 +2,7 @@ import { LONGEST_POLL_S, type PushMessage, SECOND_MS } from '@cpr-alert/core';
 import { z } from 'zod';
 
 import { getPushes, postPushAck } from '@/api/device';
-import { installStorage } from '@/lib/storage';
+import { accountStorage } from '@/lib/storage';
 
 /**
  * Resolves to whether the volunteer can now see it. Only then is the push acknowledged; otherwise the server
@@ -12,7 +12,7 @@ export type PushHandler = (message: PushMessage) => Promise<boolean>;
 
 /** How alarms reach this phone. A version for APNs or FCM would take the place of the local one below. */
 export interface PushChannel {
-  /** The token by which the server addresses this phone. */
+  /** The token by which the server addresses this phone. It must be new for each account that signs in here. */
   register(): Promise<string>;
   onAlarm(handler: PushHandler): void;
   /** For cancellations and closings. */
@@ -26,7 +26,7 @@ export interface PushChannel {
 
 const RETRY_MS = 5 * SECOND_MS;
 
-const savedToken = installStorage.slot('push-token', z.string());
+const savedToken = accountStorage.slot('push-token', z.string());
 
 /** The local stand-in: a long poll on our own server. It works only while the app's process runs. */
 function createLongPollChannel(): PushChannel {
@@ -82,7 +82,7 @@ function createLongPollChannel(): PushChannel {
 
   return {
     async register() {
-      // It only names this installation: what admits the poll is the session token.
+      // It only names this phone: what admits the poll is the session token.
       const token = savedToken.read() ?? `local-${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
       savedToken.write(token);
       return token;
