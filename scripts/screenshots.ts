@@ -1,5 +1,4 @@
 // Walks a made-up volunteer through every screen of the web build, and photographs each in light and dark.
-// Build first (`npm run build`), then: npx tsx scripts/screenshots.ts
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
