@@ -1,6 +1,9 @@
 import { storeOverloaded } from './dialect';
 
-const GROUP_INTERVAL_MS = 20;
+const SHORTEST_INTERVAL_MS = 20;
+const LONGEST_INTERVAL_MS = 200;
+/** Where commits are slow, groups grow, so that the lock is still free most of the time for an alarm. */
+const INTERVAL_PER_COMMIT_TIME = 4;
 const LARGEST_GROUP = 1000;
 /** Seconds of work. Past this, a refusal is kinder than a reply that comes after the phone has given up. */
 const MOST_WAITING = 20_000;
@@ -15,7 +18,7 @@ interface Waiting<Item, Result> {
 export class GroupCommit<Item, Result> {
   readonly #waiting: Waiting<Item, Result>[] = [];
   #isScheduled = false;
-  #lastStart = -Infinity;
+  #nextStart = -Infinity;
 
   /** `commit` gives one result per item, in order. */
   constructor(private readonly commit: (items: Item[]) => Promise<Result[]>) {}
@@ -32,12 +35,12 @@ export class GroupCommit<Item, Result> {
     if (this.#isScheduled || this.#waiting.length === 0) return;
     this.#isScheduled = true;
     const isBacklogged = this.#waiting.length >= LARGEST_GROUP;
-    const delay = isBacklogged ? 0 : Math.max(0, this.#lastStart + GROUP_INTERVAL_MS - performance.now());
+    const delay = isBacklogged ? 0 : Math.max(0, this.#nextStart - performance.now());
     setTimeout(() => void this.#flush(), delay);
   }
 
   async #flush(): Promise<void> {
-    this.#lastStart = performance.now();
+    const start = performance.now();
     const group = this.#waiting.splice(0, LARGEST_GROUP);
     try {
       const results = await this.commit(group.map(({ item }) => item));
@@ -45,6 +48,8 @@ export class GroupCommit<Item, Result> {
     } catch (error) {
       for (const { reject } of group) reject(error);
     }
+    const interval = INTERVAL_PER_COMMIT_TIME * (performance.now() - start);
+    this.#nextStart = start + Math.min(Math.max(interval, SHORTEST_INTERVAL_MS), LONGEST_INTERVAL_MS);
     this.#isScheduled = false;
     this.#schedule();
   }

@@ -4,12 +4,14 @@ import {
   type Instant,
   isPaused,
   isStillTrue,
+  type Moment,
   type Recipient,
   SECOND_MS,
 } from '@cpr-alert/core';
 import { type SelectQueryBuilder } from 'kysely';
 
 import { chunks } from '@/db/chunks';
+import { prepared } from '@/db/prepared';
 import { type Db, type Tables } from '@/db/schema';
 import { type Write } from '@/db/store';
 import { parseDetails } from '@/volunteers/details';
@@ -18,7 +20,7 @@ import { parseDetails } from '@/volunteers/details';
 const LEASE_MS = 10 * SECOND_MS;
 const RETRY_MS = 5 * SECOND_MS;
 /** Few enough that an alarm never waits long behind the claims of the one before. */
-const CLAIMED_AT_ONCE = 64;
+const CLAIMED_AT_ONCE = 96;
 
 export interface Claimed
   extends Omit<Tables['outbox'], 'dueAt'>, Pick<Recipient, 'distanceM' | 'locatedBy' | 'cancelReason'> {
@@ -28,11 +30,18 @@ export interface Claimed
   readonly pushToken: string | null;
 }
 
+export interface DueMessages {
+  readonly toSend: Claimed[];
+  /** Those that should no longer go out. */
+  readonly outdatedIds: number[];
+}
+
 /** A message waits for an earlier one to the same recipient on the same channel, and for nothing else. */
-function dueMessages(db: Db, now: Instant): SelectQueryBuilder<Tables, 'outbox', object> {
+function nextInLine(db: Db, now: Instant): SelectQueryBuilder<Tables, 'outbox', Tables['outbox']> {
   return db
     .selectFrom('outbox')
-    .where('outbox.dueAt', '<=', now)
+    .selectAll()
+    .where('dueAt', '<=', now)
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(
@@ -44,65 +53,74 @@ function dueMessages(db: Db, now: Instant): SelectQueryBuilder<Tables, 'outbox',
             .whereRef('earlier.id', '<', 'outbox.id')
         )
       )
-    );
+    )
+    .orderBy('dueAt')
+    .orderBy('id')
+    .limit(CLAIMED_AT_ONCE);
 }
 
-export async function hasDueMessages(db: Db, now: Instant): Promise<boolean> {
-  return (await dueMessages(db, now).select('outbox.id').limit(1).executeTakeFirst()) !== undefined;
+const anyDue = prepared((db, now: Instant) => db.selectFrom('outbox').select('id').where('dueAt', '<=', now).limit(1));
+
+const dueWithDetails = prepared((db, now: Instant) =>
+  db
+    .selectFrom(nextInLine(db, now).as('due'))
+    .innerJoin('recipients', (join) =>
+      join.onRef('recipients.alarmId', '=', 'due.alarmId').onRef('recipients.volunteerId', '=', 'due.volunteerId')
+    )
+    .innerJoin('alarms', 'alarms.id', 'due.alarmId')
+    .innerJoin('volunteers', 'volunteers.id', 'due.volunteerId')
+    .innerJoin('slots', 'slots.id', 'detailsSlot')
+    .leftJoin('devices', 'devices.volunteerId', 'due.volunteerId')
+    .selectAll('due')
+    .select(['recipients.round as currentRound', 'response', 'distanceM', 'locatedBy', 'cancelReason', 'closeReason'])
+    .select(['content', 'pausedUntil', 'platform', 'pushToken'])
+    .orderBy('due.dueAt')
+    .orderBy('due.id')
+);
+
+/** The next due messages, oldest first. It is the slow part of a claim, so it runs before the lock is taken. */
+export async function findDue(db: Db, moment: Moment): Promise<DueMessages> {
+  const due: DueMessages = { toSend: [], outdatedIds: [] };
+  if ((await anyDue(db, moment.now)).length === 0) return due;
+
+  for (const message of await dueWithDetails(db, moment.now)) {
+    const isTrue = isStillTrue(message, { round: message.currentRound, response: message.response }, moment.now);
+    const isWanted = message.kind === 'close' || !isPaused(message, moment);
+    const hasDestination = message.channel !== 'push' || message.pushToken !== null;
+    if (isTrue && isWanted && hasDestination)
+      due.toSend.push({ ...message, phone: parseDetails(message.content).phone });
+    else due.outdatedIds.push(message.id);
+  }
+  return due;
 }
 
 export async function removeMessages({ db }: Write, ids: readonly number[]): Promise<void> {
   for (const chunk of chunks(ids)) await db.deleteFrom('outbox').where('id', 'in', chunk).execute();
 }
 
-async function postpone({ db, moment }: Write, ids: readonly number[], delayMs: number): Promise<void> {
+export async function retryLater({ db, moment }: Write, ids: readonly number[]): Promise<void> {
   for (const chunk of chunks(ids)) {
     await db
       .updateTable('outbox')
-      .set({ dueAt: moment.now + delayMs })
+      .set({ dueAt: moment.now + RETRY_MS })
       .where('id', 'in', chunk)
       .execute();
   }
 }
 
-export function retryLater(write: Write, ids: readonly number[]): Promise<void> {
-  return postpone(write, ids, RETRY_MS);
-}
-
-/** Leases the next due messages to this node, oldest first, and drops those that should no longer go out. */
-export async function claimDue(write: Write): Promise<Claimed[]> {
-  const { db, moment } = write;
-  const due = await dueMessages(db, moment.now)
-    .innerJoin('recipients', (join) =>
-      join.onRef('recipients.alarmId', '=', 'outbox.alarmId').onRef('recipients.volunteerId', '=', 'outbox.volunteerId')
+/** Leases to this node those of the messages that no other node has taken meanwhile. */
+export async function lease({ db, moment }: Write, messages: readonly Claimed[]): Promise<Claimed[]> {
+  if (messages.length === 0) return [];
+  const leased = await db
+    .updateTable('outbox')
+    .set({ dueAt: moment.now + LEASE_MS })
+    .where(
+      'id',
+      'in',
+      messages.map(({ id }) => id)
     )
-    .innerJoin('alarms', 'alarms.id', 'outbox.alarmId')
-    .innerJoin('volunteers', 'volunteers.id', 'outbox.volunteerId')
-    .innerJoin('slots', 'slots.id', 'detailsSlot')
-    .leftJoin('devices', 'devices.volunteerId', 'outbox.volunteerId')
-    .selectAll('outbox')
-    .select(['recipients.round as currentRound', 'response', 'distanceM', 'locatedBy', 'cancelReason', 'closeReason'])
-    .select(['content', 'pausedUntil', 'platform', 'pushToken'])
-    .orderBy('outbox.dueAt')
-    .orderBy('outbox.id')
-    .limit(CLAIMED_AT_ONCE)
+    .where('dueAt', '<=', moment.now)
+    .returning('id')
     .execute();
-
-  const claimed: Claimed[] = [];
-  const dropped: number[] = [];
-  for (const message of due) {
-    const isTrue = isStillTrue(message, { round: message.currentRound, response: message.response }, moment.now);
-    const isWanted = message.kind === 'close' || !isPaused(message, moment);
-    const hasDestination = message.channel !== 'push' || message.pushToken !== null;
-    if (isTrue && isWanted && hasDestination) claimed.push({ ...message, phone: parseDetails(message.content).phone });
-    else dropped.push(message.id);
-  }
-
-  await removeMessages(write, dropped);
-  await postpone(
-    write,
-    claimed.map(({ id }) => id),
-    LEASE_MS
-  );
-  return claimed;
+  return messages.filter((message) => leased.some(({ id }) => id === message.id));
 }

@@ -5,7 +5,7 @@ import { SEND_TIMEOUT_MS } from '@/notify/notifier';
 import { toPushMessage } from '@/push/inbox';
 import { type Services } from '@/services';
 
-import { claimDue, type Claimed, hasDueMessages, removeMessages, retryLater } from './claims';
+import { type Claimed, findDue, lease, removeMessages, retryLater } from './claims';
 import { textOf } from './texts';
 
 const STOP_PATIENCE_MS = 3000;
@@ -41,15 +41,16 @@ export class Sender {
   async step(): Promise<boolean> {
     const { db, store, clock } = this.services;
     this.#giveUpOnSlowSends(clock.now());
-    if (this.#idsOf('sent').length + this.#idsOf('failed').length === 0 && !(await hasDueMessages(db, clock.now()))) {
-      return false;
-    }
+    const { toSend, outdatedIds } = await findDue(db, store.moment());
     const [sent, failed] = [this.#idsOf('sent'), this.#idsOf('failed')];
+    if ([toSend, outdatedIds, sent, failed].every(({ length }) => length === 0)) return false;
+
+    // The outcomes come first, so that a send of ours whose lease has run out is not started again.
     const claimed = await store.write(
       async (write) => {
-        await removeMessages(write, sent);
+        await removeMessages(write, [...sent, ...outdatedIds]);
         await retryLater(write, failed);
-        return claimDue(write);
+        return lease(write, toSend);
       },
       { urgent: true }
     );
