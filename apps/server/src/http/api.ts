@@ -21,6 +21,6 @@ export type Api = FastifyInstance<
 export const idParams = z.object({ id: z.string().regex(/^[^\0]*$/) });
 
 /** For a frequent or large reply that is built field by field, and so has nothing for its schema to strip. */
-export const sentAsBuilt = { serializerCompiler: () => (reply: unknown) => JSON.stringify(reply) };
+export const sentAsBuilt = { serializerCompiler: (): ((reply: unknown) => string) => JSON.stringify };
 
 export const noContent = { 204: z.undefined().describe('Done') };
