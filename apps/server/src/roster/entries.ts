@@ -1,6 +1,6 @@
-import { type Fix } from '@cpr-alert/core';
+import { type CalendarDate, type Fix, type Position, type WeekSchedule } from '@cpr-alert/core';
 
-import { EncodedFacts, type RosterEntry } from './facts';
+import { addressesIn, certifiedThroughIn, FLAG, flagIn, pausedUntilIn, type RosterEntry, scheduleIn } from './facts';
 
 /** A volunteer's place in the table, for as long as the process lives. */
 export type Seat = number;
@@ -16,16 +16,49 @@ interface Table {
   readonly longFacts: Map<Seat, DataView>;
 }
 
-class Entry extends EncodedFacts implements RosterEntry {
-  constructor(
-    private readonly table: Table,
-    private readonly seat: Seat
-  ) {
-    const isLong = table.records.getUint8(seat * RECORD_BYTES + AT.hasLongFacts) === 1;
-    super(
-      isLong ? (table.longFacts.get(seat) as DataView) : table.records,
-      isLong ? 0 : seat * RECORD_BYTES + AT.facts
-    );
+/** A window on one record. It reads only what is asked for, and has no fields to spread. */
+class Entry implements RosterEntry {
+  // Declared and not defined, and without a base class: a selection makes hundreds of these, and both slow that down.
+  declare private readonly table: Table;
+  declare private readonly seat: Seat;
+
+  constructor(table: Table, seat: Seat) {
+    this.table = table;
+    this.seat = seat;
+  }
+
+  private get isLong(): boolean {
+    return this.table.records.getUint8(this.seat * RECORD_BYTES + AT.hasLongFacts) === 1;
+  }
+  /** Only the schedule, which comes last, can run past the end of a record. */
+  get schedule(): WeekSchedule {
+    return this.isLong
+      ? scheduleIn(this.table.longFacts.get(this.seat) as DataView, 0)
+      : scheduleIn(this.table.records, this.factsStart);
+  }
+  get certifiedThrough(): CalendarDate | null {
+    return certifiedThroughIn(this.table.records, this.factsStart);
+  }
+  get pausedUntil(): CalendarDate | null {
+    return pausedUntilIn(this.table.records, this.factsStart);
+  }
+  get availableNow(): boolean {
+    return flagIn(this.table.records, this.factsStart, FLAG.availableNow);
+  }
+  get busy(): boolean {
+    return flagIn(this.table.records, this.factsStart, FLAG.busy);
+  }
+  get pushable(): boolean {
+    return flagIn(this.table.records, this.factsStart, FLAG.pushable);
+  }
+  get sharesLocation(): boolean {
+    return flagIn(this.table.records, this.factsStart, FLAG.sharesLocation);
+  }
+  get addresses(): Position[] {
+    return addressesIn(this.table.records, this.factsStart);
+  }
+  private get factsStart(): number {
+    return this.seat * RECORD_BYTES + AT.facts;
   }
 
   get id(): string {
@@ -80,7 +113,6 @@ export class Entries {
     records.setFloat64(start + AT.fixLng, fix?.lng ?? NaN, true);
   }
 
-  /** A window on the record, to be read at once and not kept. */
   at(seat: Seat): RosterEntry {
     return new Entry(this.#table, seat);
   }

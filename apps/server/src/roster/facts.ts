@@ -18,7 +18,7 @@ export type Facts = Omit<RosterEntry, 'id' | 'fix'>;
  * 16-bit minutes. A starting node copies these bytes into its table as they are, which is what makes it start quickly.
  */
 const AT = { certifiedThrough: 0, pausedUntil: 4, flags: 8, addressCount: 9, switchCount: 10, addresses: 12 } as const;
-const FLAG = { availableNow: 1, busy: 2, pushable: 4, sharesLocation: 8 } as const;
+export const FLAG = { availableNow: 1, busy: 2, pushable: 4, sharesLocation: 8 } as const;
 const ADDRESS_BYTES = 16;
 const NO_DATE = -(2 ** 31);
 
@@ -26,13 +26,14 @@ function toDay(date: CalendarDate | null): number {
   return date === null ? NO_DATE : Date.parse(date) / DAY_MS;
 }
 
-const dateByDay = new Map<number, CalendarDate | null>([[NO_DATE, null]]);
+const dateByDay = new Array<CalendarDate | undefined>(2 ** 16).fill(undefined);
 
 function toDate(day: number): CalendarDate | null {
-  const known = dateByDay.get(day);
+  if (day === NO_DATE) return null;
+  const known = dateByDay[day];
   if (known !== undefined) return known;
   const date = toIso(day * DAY_MS).slice(0, 10);
-  dateByDay.set(day, date);
+  if (day >= 0 && day < dateByDay.length) dateByDay[day] = date;
   return date;
 }
 
@@ -55,50 +56,31 @@ export function encodeFacts(facts: Facts): string {
   return bytes.toString('base64');
 }
 
-/** Reads encoded facts in place, and only those that are asked for. It has no fields to spread. */
-export class EncodedFacts implements Facts {
-  constructor(
-    private readonly bytes: DataView,
-    private readonly start: number
-  ) {}
+// Each of these reads one fact in place, from encoded facts that begin at `start`.
 
-  get certifiedThrough(): CalendarDate | null {
-    return toDate(this.bytes.getInt32(this.start + AT.certifiedThrough, true));
-  }
-  get pausedUntil(): CalendarDate | null {
-    return toDate(this.bytes.getInt32(this.start + AT.pausedUntil, true));
-  }
-  get availableNow(): boolean {
-    return this.has(FLAG.availableNow);
-  }
-  get busy(): boolean {
-    return this.has(FLAG.busy);
-  }
-  get pushable(): boolean {
-    return this.has(FLAG.pushable);
-  }
-  get sharesLocation(): boolean {
-    return this.has(FLAG.sharesLocation);
-  }
+export function certifiedThroughIn(bytes: DataView, start: number): CalendarDate | null {
+  return toDate(bytes.getInt32(start + AT.certifiedThrough, true));
+}
 
-  get addresses(): Position[] {
-    const { bytes, start } = this;
-    const addresses = new Array<Position>(bytes.getUint8(start + AT.addressCount));
-    for (let rank = 0, at = start + AT.addresses; rank < addresses.length; rank++, at += ADDRESS_BYTES) {
-      addresses[rank] = { lat: bytes.getFloat64(at, true), lng: bytes.getFloat64(at + 8, true) };
-    }
-    return addresses;
-  }
+export function pausedUntilIn(bytes: DataView, start: number): CalendarDate | null {
+  return toDate(bytes.getInt32(start + AT.pausedUntil, true));
+}
 
-  get schedule(): WeekSchedule {
-    const { bytes, start } = this;
-    const first = start + AT.addresses + ADDRESS_BYTES * bytes.getUint8(start + AT.addressCount);
-    const switches = new Array<number>(bytes.getUint16(start + AT.switchCount, true));
-    for (let rank = 0; rank < switches.length; rank++) switches[rank] = bytes.getUint16(first + 2 * rank, true);
-    return switches;
-  }
+export function flagIn(bytes: DataView, start: number, flag: number): boolean {
+  return (bytes.getUint8(start + AT.flags) & flag) !== 0;
+}
 
-  private has(flag: number): boolean {
-    return (this.bytes.getUint8(this.start + AT.flags) & flag) !== 0;
+export function addressesIn(bytes: DataView, start: number): Position[] {
+  const addresses = new Array<Position>(bytes.getUint8(start + AT.addressCount));
+  for (let rank = 0, at = start + AT.addresses; rank < addresses.length; rank++, at += ADDRESS_BYTES) {
+    addresses[rank] = { lat: bytes.getFloat64(at, true), lng: bytes.getFloat64(at + 8, true) };
   }
+  return addresses;
+}
+
+export function scheduleIn(bytes: DataView, start: number): WeekSchedule {
+  const first = start + AT.addresses + ADDRESS_BYTES * bytes.getUint8(start + AT.addressCount);
+  const switches = new Array<number>(bytes.getUint16(start + AT.switchCount, true));
+  for (let rank = 0; rank < switches.length; rank++) switches[rank] = bytes.getUint16(first + 2 * rank, true);
+  return switches;
 }
