@@ -9,7 +9,7 @@ const extra = z
   .object({ apiUrl: z.string().optional(), mapboxToken: z.string().optional(), emergencyNumber: z.string() })
   .parse(Constants.expoConfig?.extra);
 
-export const Env = {
+export const buildSettings = {
   /** The web build is served by the server that it talks to. */
   apiUrl: Platform.OS === 'web' ? '' : (extra.apiUrl ?? DEVELOPMENT_API_URL),
   mapboxToken: extra.mapboxToken ?? null,

@@ -7,14 +7,14 @@ import { i18n } from './i18n';
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** To the nearest 10 m, as a phone's position is no better. */
-export function formatDistance(metres: number): string {
+export function formatMetres(metres: number): string {
   const rounded = Math.max(10, Math.round(metres / 10) * 10);
   if (rounded < 1000) return i18n.t('units.metres', { value: rounded });
   return i18n.t('units.kilometres', { value: (metres / 1000).toFixed(metres < 100_000 ? 1 : 0) });
 }
 
 /** The month is a word, so that nobody can read the date in the wrong order. */
-export function formatDate(date: CalendarDate): string {
+export function formatCalendarDate(date: CalendarDate): string {
   return format(parseISO(date), 'd MMMM yyyy');
 }
 

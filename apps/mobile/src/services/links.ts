@@ -2,10 +2,10 @@ import { type Call, walkingRouteUrl } from '@cpr-alert/core';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
-import { Env } from '@/lib/env';
+import { buildSettings } from '@/lib/env';
 import { attempt } from '@/lib/log';
 
-export const EMERGENCY_NUMBER = Env.emergencyNumber;
+export const EMERGENCY_NUMBER = buildSettings.emergencyNumber;
 
 export async function openWalkingRoute({ victimLat, victimLng, aed }: Call): Promise<void> {
   if (victimLat === undefined || victimLng === undefined) return;

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@cpr-alert/core';
 import { type AxiosRequestConfig, create } from 'axios';
 import { z } from 'zod';
 
-import { Env } from '@/lib/env';
+import { buildSettings } from '@/lib/env';
 import { createSignal } from '@/lib/signal';
 
 import { localError, toApiError } from './api-error';
@@ -10,7 +10,7 @@ import { localError, toApiError } from './api-error';
 /** A 204. A Wi-Fi portal's page with status 200 does not pass for it. */
 export const noContent = z.literal('').transform(() => undefined);
 
-const http = create({ baseURL: Env.apiUrl, timeout: 15 * SECOND_MS });
+const http = create({ baseURL: buildSettings.apiUrl, timeout: 15 * SECOND_MS });
 
 /** One sign-in. Requests belong to the one in which they began. */
 interface Credentials {

@@ -9,7 +9,7 @@ import { LastUpdated, Loaded } from '@/components/common/cached';
 import { Body, Footer, HomeBarSpace, Screen } from '@/components/common/screen';
 import { SetupProgress, type SetupProps } from '@/components/setup/setup-progress';
 import { Button } from '@/components/ui/button';
-import { cardStyle } from '@/components/ui/card';
+import { cardClasses } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ChevronRight, MapPin, Plus } from '@/components/ui/icons';
 import { Pressable } from '@/components/ui/pressable';
@@ -24,7 +24,7 @@ function AddressCard({ address, onPress }: { address: Address; onPress: () => vo
     <Pressable
       accessibilityHint={t('addresses.edit')}
       onPress={onPress}
-      className={cardStyle({ class: 'flex-row items-center' })}
+      className={cardClasses({ class: 'flex-row items-center' })}
     >
       <View className="flex-1 gap-0.5">
         <Text variant="strong">{label}</Text>

@@ -3,15 +3,15 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { cardStyle } from '@/components/ui/card';
+import { cardClasses } from '@/components/ui/card';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { formatDistance } from '@/lib/format';
+import { formatMetres } from '@/lib/format';
 
 export function AedCard({ aed, onPress }: { aed: NearbyAed; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Pressable onPress={onPress} className={cardStyle({ class: 'flex-row py-3' })}>
+    <Pressable onPress={onPress} className={cardClasses({ class: 'flex-row py-3' })}>
       <View className="flex-1 gap-0.5">
         <Text variant="strong" numberOfLines={2}>
           {aed.locationDescription || t('aeds.unnamed')}
@@ -21,7 +21,7 @@ export function AedCard({ aed, onPress }: { aed: NearbyAed; onPress: () => void 
         </Text>
       </View>
       <Text color="muted" className="font-inter-medium">
-        {formatDistance(aed.distanceM)}
+        {formatMetres(aed.distanceM)}
       </Text>
     </Pressable>
   );

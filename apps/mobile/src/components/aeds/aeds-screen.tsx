@@ -8,7 +8,7 @@ import { LastUpdated, Loaded } from '@/components/common/cached';
 import { CardList } from '@/components/common/card-list';
 import { Body, Screen } from '@/components/common/screen';
 import { EmptyView } from '@/components/common/state-views';
-import { type MapContent } from '@/components/maps/map-content';
+import { type MapDrawing } from '@/components/maps/map-drawing';
 import { MapFrame } from '@/components/maps/map-frame';
 import { Button } from '@/components/ui/button';
 import { HeartPulse, MapPin } from '@/components/ui/icons';
@@ -33,7 +33,7 @@ interface AedMapProps {
 function AedMap({ origin, aeds, onPressAed }: AedMapProps): ReactNode {
   const { t } = useTranslation();
   const content = useMemo(
-    (): MapContent => ({
+    (): MapDrawing => ({
       frame: aeds.some(({ distanceM }) => distanceM < OUT_OF_REGION_M)
         ? [origin, ...aeds.slice(0, AEDS_IN_FRAME)]
         : aeds,

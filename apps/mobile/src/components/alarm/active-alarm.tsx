@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { IdCard } from '@/components/ui/icons';
 import { Pressable } from '@/components/ui/pressable';
 import { Heading, Text } from '@/components/ui/text';
-import { formatDistance } from '@/lib/format';
+import { formatMetres } from '@/lib/format';
 import { type ActiveAlarm } from '@/stores/calls/alarm-view';
 import { useLedgerStore } from '@/stores/calls/store';
 
@@ -33,7 +33,7 @@ export function ActiveAlarmScreen({ alarm }: { alarm: ActiveAlarm }): ReactNode 
         <Text
           variant="strong"
           color="white"
-        >{`${t(`call.tasks.${call.task}`)} · ${formatDistance(call.distanceM)}`}</Text>
+        >{`${t(`call.tasks.${call.task}`)} · ${formatMetres(call.distanceM)}`}</Text>
         <Text role="status" aria-live="polite" variant="secondary" color="white">
           {t(`alarm.delivery.${delivery}`)}
         </Text>

@@ -10,7 +10,7 @@ import { TINTS } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { CircleCheck, Footprints, TriangleAlert } from '@/components/ui/icons';
 import { Heading, Text } from '@/components/ui/text';
-import { formatDistance } from '@/lib/format';
+import { formatMetres } from '@/lib/format';
 import { isInForeground } from '@/services/app-state';
 import { type EndedAlarm } from '@/stores/calls/alarm-view';
 import { useLedgerStore } from '@/stores/calls/store';
@@ -61,7 +61,7 @@ export function EndedAlarmScreen({ alarm }: { alarm: EndedAlarm }): ReactNode {
             {t(`ended.${reason}.title`)}
           </Heading>
           <Text className="text-center text-lg">
-            {isNearer ? t('ended.nearer', { distance: formatDistance(call.distanceM) }) : t(`ended.${reason}.detail`)}
+            {isNearer ? t('ended.nearer', { distance: formatMetres(call.distanceM) }) : t(`ended.${reason}.detail`)}
           </Text>
         </View>
         {isBeating ? <CprGuide /> : null}

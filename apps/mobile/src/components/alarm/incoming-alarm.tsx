@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Siren } from '@/components/ui/icons';
 import { Heading, Text } from '@/components/ui/text';
-import { formatDistance } from '@/lib/format';
+import { formatMetres } from '@/lib/format';
 import { useLedgerStore } from '@/stores/calls/store';
 
 import { AlarmPage } from './alarm-page';
@@ -29,7 +29,7 @@ export function IncomingAlarmScreen({ call }: { call: Call }): ReactNode {
             {t(`call.tasks.${call.task}`)}
           </Text>
           <Text variant="title" color="white" className="font-inter-medium">
-            {t(call.task === 'aed' ? 'alarm.victimAway' : 'alarm.away', { distance: formatDistance(call.distanceM) })}
+            {t(call.task === 'aed' ? 'alarm.victimAway' : 'alarm.away', { distance: formatMetres(call.distanceM) })}
           </Text>
         </View>
       }

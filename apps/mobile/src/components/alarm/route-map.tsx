@@ -2,7 +2,7 @@ import { type Position } from '@cpr-alert/core';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type MapContent, type Pin, type PinKind } from '@/components/maps/map-content';
+import { type MapDrawing, type Pin, type PinKind } from '@/components/maps/map-drawing';
 import { MapFrame } from '@/components/maps/map-frame';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -15,7 +15,7 @@ interface RouteMapProps {
 
 export function RouteMap({ route, viaAed }: RouteMapProps): ReactNode {
   const { t } = useTranslation();
-  const content = useMemo((): MapContent => {
+  const content = useMemo((): MapDrawing => {
     const kindsFromEnd: PinKind[] = viaAed ? ['victim', 'aed', 'self'] : ['victim', 'self'];
     const pins = kindsFromEnd.flatMap((kind, index): Pin[] => {
       const stop = route.at(-1 - index);

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/ui/field';
-import { formatDate } from '@/lib/format';
+import { formatCalendarDate } from '@/lib/format';
 import { dateMask, readDate } from '@/lib/typed-input';
 
 /** Digits together with the separators of dates and times. */
@@ -48,7 +48,7 @@ export function DateField<Values extends FieldValues, Output>(props: FormFieldPr
       mask={dateMask}
       keyboardType={NUMBERS_KEYBOARD}
       placeholder={t('input.datePlaceholder')}
-      hint={'value' in reading ? formatDate(reading.value) : (props.hint ?? t('input.dateOrder'))}
+      hint={'value' in reading ? formatCalendarDate(reading.value) : (props.hint ?? t('input.dateOrder'))}
     />
   );
 }

@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 
 import { usePalette } from '@/lib/theme';
 
-import { boundsOf, FRAME_PADDING, type MapCanvasProps } from './map-content';
+import { boundsOf, FRAME_PADDING, type MapCanvasProps } from './map-drawing';
 import { MapSketch } from './map-sketch';
 import { AED_TOUCH_LAYER, webStyleOf } from './web-style';
 

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/button';
 import { LocateFixed } from '@/components/ui/icons';
 
 import { MapCanvas } from './map-canvas';
-import { type MapCanvasProps } from './map-content';
+import { type MapCanvasProps } from './map-drawing';
 
 interface MapFrameProps extends MapCanvasProps {
   label: string;

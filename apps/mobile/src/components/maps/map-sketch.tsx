@@ -5,7 +5,7 @@ import Svg, { Circle, G, Polyline, Text } from 'react-native-svg';
 
 import { usePalette } from '@/lib/theme';
 
-import { HALO, type MapCanvasProps, pinColors } from './map-content';
+import { HALO, type MapCanvasProps, pinColors } from './map-drawing';
 import { type Cluster, clusterAeds, fitProjection } from './sketch-layout';
 
 const LETTERING = { fontFamily: 'Inter_600SemiBold', fontSize: 13, textAnchor: 'middle' } as const;

@@ -15,7 +15,7 @@ import { type ComponentRef, type ReactNode, useEffect, useMemo, useRef, useState
 import { usePalette } from '@/lib/theme';
 import { useIsDark } from '@/lib/theme-scheme';
 
-import { boundsOf, CLUSTER_RADIUS, FRAME_PADDING, HALO, type MapCanvasProps, sourcesOf } from './map-content';
+import { boundsOf, CLUSTER_RADIUS, FRAME_PADDING, HALO, type MapCanvasProps, sourcesOf } from './map-drawing';
 
 const PADDING = {
   paddingTop: FRAME_PADDING,

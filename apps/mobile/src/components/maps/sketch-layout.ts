@@ -1,6 +1,6 @@
 import { type Position, RADIANS_PER_DEGREE } from '@cpr-alert/core';
 
-import { boundsOf, CLUSTER_RADIUS, FRAME_PADDING, type MapAed } from './map-content';
+import { boundsOf, CLUSTER_RADIUS, FRAME_PADDING, type MapAed } from './map-drawing';
 
 export interface Spot {
   readonly x: number;

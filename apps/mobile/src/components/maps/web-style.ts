@@ -1,10 +1,10 @@
 import { type Position, travel } from '@cpr-alert/core';
 import type { StyleSpecification, SymbolLayerSpecification } from 'maplibre-gl';
 
-import { formatDistance } from '@/lib/format';
+import { formatMetres } from '@/lib/format';
 import { type Palette } from '@/lib/theme';
 
-import { CLUSTER_RADIUS, HALO, lineFeature, type MapContent, pointFeatures, sourcesOf } from './map-content';
+import { CLUSTER_RADIUS, HALO, lineFeature, type MapDrawing, pointFeatures, sourcesOf } from './map-drawing';
 
 export const AED_TOUCH_LAYER = 'aed-touch';
 const RING_RADII_M = [250, 500, 1000, 2000];
@@ -20,7 +20,7 @@ const lettering = (property: string, size: number): SymbolLayerSpecification['la
 });
 
 /** The whole map, with nothing to fetch. There are no streets, so rings around the volunteer give the scale. */
-export function webStyleOf(content: MapContent, palette: Palette): StyleSpecification {
+export function webStyleOf(content: MapDrawing, palette: Palette): StyleSpecification {
   const { aeds, pins, route } = sourcesOf(content, palette);
   const self = content.pins.find(({ kind }) => kind === 'self');
   const rings = self ? RING_RADII_M.map((metres) => lineFeature(ringAround(self, metres))) : [];
@@ -31,7 +31,7 @@ export function webStyleOf(content: MapContent, palette: Palette): StyleSpecific
     version: 8,
     sources: {
       rings: { type: 'geojson', data: { type: 'FeatureCollection', features: rings } },
-      ringTops: { type: 'geojson', data: pointFeatures(ringTops, ({ metres }) => ({ label: formatDistance(metres) })) },
+      ringTops: { type: 'geojson', data: pointFeatures(ringTops, ({ metres }) => ({ label: formatMetres(metres) })) },
       route: { type: 'geojson', data: route },
       aeds: { type: 'geojson', data: aeds, cluster: true, clusterRadius: CLUSTER_RADIUS },
       pins: { type: 'geojson', data: pins },

@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { Body, Screen } from '@/components/common/screen';
 import { SettingsGroup, SettingsItem } from '@/components/common/settings-group';
 import { CalendarClock, CircleQuestionMark, House, LogOut, ShieldCheck, Trash2, User } from '@/components/ui/icons';
-import { formatDate } from '@/lib/format';
+import { formatCalendarDate } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
 import { totalMinutes } from '@/lib/week-grid';
 import { useAddressesStore } from '@/stores/addresses/store';
@@ -19,7 +19,7 @@ import { useSessionStore } from '@/stores/session/store';
 function summaryOf(availability: Availability): string {
   const { pausedUntil, availableNow, blocks } = availability;
   if (pausedUntil && isPaused(availability, currentMoment()))
-    return i18n.t('more.paused', { date: formatDate(pausedUntil) });
+    return i18n.t('more.paused', { date: formatCalendarDate(pausedUntil) });
   if (availableNow) return i18n.t('more.anyHour');
   return blocks.length > 0
     ? i18n.t('more.hours', { count: Math.ceil(totalMinutes(blocks) / 60) })

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ShieldCheck, TriangleAlert, User } from '@/components/ui/icons';
 import { Heading, Text } from '@/components/ui/text';
-import { formatDate } from '@/lib/format';
+import { formatCalendarDate } from '@/lib/format';
 import { currentMoment } from '@/stores/availability/store';
 import { usePassportStore } from '@/stores/passport/store';
 import { usePhotoStore } from '@/stores/photo/store';
@@ -74,9 +74,9 @@ export function PassportCard({ profile }: { profile: Profile }): ReactNode {
         <Portrait />
         <View className="flex-1 gap-1">
           <Heading variant="subtitle">{`${firstName} ${lastName}`}</Heading>
-          <Text variant="secondary">{t('passport.certified', { date: formatDate(cprCertDate) })}</Text>
+          <Text variant="secondary">{t('passport.certified', { date: formatCalendarDate(cprCertDate) })}</Text>
           <Text variant="secondary" color={isValid ? 'muted' : 'error'}>
-            {t(isValid ? 'passport.validThrough' : 'passport.expiredAfter', { date: formatDate(validThrough) })}
+            {t(isValid ? 'passport.validThrough' : 'passport.expiredAfter', { date: formatCalendarDate(validThrough) })}
           </Text>
         </View>
       </View>

@@ -10,7 +10,7 @@ import { EmptyView } from '@/components/common/state-views';
 import { Card } from '@/components/ui/card';
 import { Search } from '@/components/ui/icons';
 import { Text } from '@/components/ui/text';
-import { formatDistance, formatInstant } from '@/lib/format';
+import { formatInstant, formatMetres } from '@/lib/format';
 import { useLedgerStore } from '@/stores/calls/store';
 
 import { outcomeOf, responseOf } from './call-status';
@@ -23,7 +23,7 @@ function CallFacts({ call }: { call: Call }): ReactNode {
         facts={[
           [t('call.alerted'), t(`call.channels.${call.channel}`, { time: formatInstant(call.notifiedAt) })],
           [t('call.role'), t(`call.tasks.${call.task}`)],
-          [t('call.distance'), formatDistance(call.distanceM)],
+          [t('call.distance'), formatMetres(call.distanceM)],
           [t('call.response'), responseOf(call).label],
           [t('call.cancelledBecause'), call.cancelReason && t(`call.cancelReasons.${call.cancelReason}`)],
           [t('call.answered'), call.respondedAt && formatInstant(call.respondedAt)],

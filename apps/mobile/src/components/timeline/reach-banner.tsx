@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, type BannerProps } from '@/components/common/banner';
 import { BellOff, LocateFixed, MessageSquare, Pause } from '@/components/ui/icons';
 import { useNow } from '@/hooks/use-now';
-import { formatAge, formatDate } from '@/lib/format';
+import { formatAge, formatCalendarDate } from '@/lib/format';
 import { useAvailabilityStore } from '@/stores/availability/store';
 import { usePermissionsStore } from '@/stores/permissions/store';
 import { type Reach, useReachabilityStore } from '@/stores/reachability/store';
@@ -61,7 +61,7 @@ function PresentReach({ reach }: { reach: Reach }): ReactNode {
         <Banner
           tone="warning"
           icon={Pause}
-          title={t('reach.paused', { date: pausedUntil && formatDate(pausedUntil) })}
+          title={t('reach.paused', { date: pausedUntil && formatCalendarDate(pausedUntil) })}
           action={toAvailability}
         />
       );

@@ -8,7 +8,7 @@ import { type Glyph, Icon } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
 
-const buttonStyle = tva({
+const buttonClasses = tva({
   base: 'flex-row items-center justify-center gap-2 rounded-lg px-4 py-2',
   variants: {
     kind: {
@@ -49,7 +49,7 @@ export function Button(props: ButtonProps): ReactNode {
       aria-label={label}
       aria-busy={busy}
       disabled={busy || disabled}
-      className={buttonStyle({ kind, size, class: className })}
+      className={buttonClasses({ kind, size, class: className })}
       {...rest}
     >
       {busy ? <ActivityIndicator aria-hidden color={palette[color]} /> : null}

@@ -5,7 +5,7 @@ import { type GestureResponderEvent, Platform, Pressable as NativePressable, typ
 
 const StatefulPressable = createPressable({ Root: NativePressable });
 
-const pressableStyle = tva({ base: 'data-[active=true]:opacity-60 data-[disabled=true]:opacity-50' });
+const pressableClasses = tva({ base: 'data-[active=true]:opacity-60 data-[disabled=true]:opacity-50' });
 
 /** In a browser Space ticks a checkbox, but react-native-web presses only buttons with it. */
 function spaceKeyProps({ onPress }: PressableProps): object {
@@ -20,5 +20,5 @@ function spaceKeyProps({ onPress }: PressableProps): object {
 /** Everything that can be tapped is built on this, so that it has a role and dims under the finger. */
 export function Pressable({ role = 'button', className, ...props }: PressableProps): ReactNode {
   const keys = role === 'checkbox' ? spaceKeyProps(props) : {};
-  return <StatefulPressable role={role} {...keys} className={pressableStyle({ class: className })} {...props} />;
+  return <StatefulPressable role={role} {...keys} className={pressableClasses({ class: className })} {...props} />;
 }

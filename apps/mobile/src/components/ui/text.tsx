@@ -22,7 +22,7 @@ const USUAL_COLORS: Partial<Record<keyof typeof VARIANTS, ColorToken>> = {
   meta: 'muted',
 };
 
-const textStyle = tva({ variants: { variant: VARIANTS } });
+const textClasses = tva({ variants: { variant: VARIANTS } });
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
@@ -33,7 +33,7 @@ export function Text({ variant = 'body', color, className, style, ...props }: Te
   const palette = usePalette();
   return (
     <NativeText
-      className={textStyle({ variant, class: className })}
+      className={textClasses({ variant, class: className })}
       style={[{ color: palette[color ?? USUAL_COLORS[variant] ?? 'ink'] }, style]}
       {...props}
     />

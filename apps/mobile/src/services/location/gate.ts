@@ -8,8 +8,8 @@ import {
   WORST_ACCURACY_M,
 } from '@cpr-alert/core';
 
-export const REPORT_INTERVAL_MS = 5 * MINUTE_MS;
-export const REPORT_DISTANCE_M = 200;
+const REPORT_INTERVAL_MS = 5 * MINUTE_MS;
+const REPORT_DISTANCE_M = 200;
 
 /** The system's batches come late, twice and out of order. A fix keeps its own time, unless that is in the future. */
 export function newestUsable(fixes: readonly ReportedFix[], now: Instant): ReportedFix | null {

@@ -7,8 +7,8 @@ import { type Locator, POSITION_WAIT_MS, toFix } from './types';
 const OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 0 };
 
 let handleFixes: (fixes: ReportedFix[]) => Promise<void> = async () => undefined;
-let isTracking = false;
-let watchId: number | null = null;
+let isStarted = false;
+let runningWatch: number | null = null;
 
 /** A browser does not say how precise it is, and some forget a grant, so its last answer stands in for both. */
 let lastAnswer: 'precise' | 'coarse' | 'refused' | 'nothing' | null = null;
@@ -26,8 +26,8 @@ function noteFailure({ code, PERMISSION_DENIED }: GeolocationPositionError): nul
 }
 
 function setWatching(isWatching: boolean): void {
-  if (watchId !== null) navigator.geolocation.clearWatch(watchId);
-  watchId = isWatching
+  if (runningWatch !== null) navigator.geolocation.clearWatch(runningWatch);
+  runningWatch = isWatching
     ? navigator.geolocation.watchPosition((position) => void handleFixes([note(position)]), noteFailure, OPTIONS)
     : null;
 }
@@ -44,7 +44,7 @@ const currentFix = inTurn(async () => {
   // Beside a running watch, Chromium holds the request back until the position changes.
   setWatching(false);
   const fix = await within(POSITION_WAIT_MS, askForPosition());
-  setWatching(isTracking);
+  setWatching(isStarted);
   return fix;
 });
 
@@ -64,11 +64,11 @@ export const locator: Locator = {
     handleFixes = handler;
   },
   async start() {
-    isTracking = true;
+    isStarted = true;
     setWatching(true);
   },
   async stop() {
-    isTracking = false;
+    isStarted = false;
     setWatching(false);
   },
   currentFix,

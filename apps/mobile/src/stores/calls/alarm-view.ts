@@ -23,7 +23,6 @@ export interface EndedAlarm {
   reason: EndReason;
   /** The server would still take an accept, as from one who is nearer than those on their way. */
   canStillGo: boolean;
-  wasOnTheWay: boolean;
 }
 
 /** What a call puts on the screen. */
@@ -57,10 +56,9 @@ function endReason(ledger: Ledger, call: Call, wasOnTheWay: boolean): EndReason 
 function endedView(ledger: Ledger, call: Call): EndedAlarm | null {
   const mark = ledger.marks[offerKey(call)];
   if (mark === undefined || mark === 'dismissed') return null;
-  const wasOnTheWay = mark === 'accepted';
-  const reason = endReason(ledger, call, wasOnTheWay);
+  const reason = endReason(ledger, call, mark === 'accepted');
   const canStillGo = call.canAccept && !queued(ledger, call, 'decline', 'withdraw');
-  return reason && { kind: 'ended', call, reason, canStillGo, wasOnTheWay };
+  return reason && { kind: 'ended', call, reason, canStillGo };
 }
 
 function viewOf(ledger: Ledger, call: Call): AlarmView | null {

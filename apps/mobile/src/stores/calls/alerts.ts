@@ -12,7 +12,7 @@ import { type AlarmView, alarmViews } from './alarm-view';
 import { offerKey } from './ledger';
 import { useLedgerStore } from './store';
 
-interface Alert {
+interface TrayEntry {
   notice: Notice;
   /** Set for an offer: when its window ends. */
   ringsUntil?: number;
@@ -22,7 +22,7 @@ interface Alert {
 const savedIds = installStorage.slot('shown-notifications', z.string().array());
 const shownIds = new Set(savedIds.read());
 
-function alertFor(view: AlarmView): Alert | [] {
+function alertFor(view: AlarmView): TrayEntry | [] {
   const { task, distanceM, expiresAt } = view.call;
   const id = offerKey(view.call);
   if (view.kind === 'incoming') {
@@ -39,7 +39,7 @@ function alertFor(view: AlarmView): Alert | [] {
   };
 }
 
-async function show({ notice, ringsUntil }: Alert): Promise<void> {
+async function show({ notice, ringsUntil }: TrayEntry): Promise<void> {
   if (ringsUntil === undefined) await notifications.announce(notice);
   else await notifications.ring(notice, ringsUntil - serverNow());
   shownIds.add(notice.id);

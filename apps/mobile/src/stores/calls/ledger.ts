@@ -11,7 +11,7 @@ import {
 } from '@cpr-alert/core';
 import { z } from 'zod';
 
-export const DELIVERY_LIMIT_MS = 2 * MINUTE_MS;
+const DELIVERY_LIMIT_MS = 2 * MINUTE_MS;
 
 /** How long an ending stays worth showing: to one who was only asked, and to one who went. */
 const OFFER_MEMORY_MS = 10 * MINUTE_MS;

@@ -241,7 +241,7 @@ describe('an ending', () => {
     await world.server.end(alarm, 'unsafe_scene');
     await settle();
 
-    expect(app.calls.alarm).toMatchObject({ kind: 'ended', reason: 'unsafe_scene', wasOnTheWay: true });
+    expect(app.calls.alarm).toMatchObject({ kind: 'ended', reason: 'unsafe_scene' });
     expect(trayTexts()).toEqual(['The scene is not safe. Stay away.']);
     expect(storedText()).not.toContain('Testplein');
     expect([device.soundsPlaying, device.awakeTags.size]).toEqual([1, 1]);

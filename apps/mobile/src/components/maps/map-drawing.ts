@@ -15,7 +15,7 @@ export interface MapAed extends Position {
 }
 
 /** What both of the app's maps can show. Keep its identity stable: new content moves the camera. */
-export interface MapContent {
+export interface MapDrawing {
   /** The points that are in view at first. */
   readonly frame: readonly Position[];
   /** Clustered where they crowd. */
@@ -25,7 +25,7 @@ export interface MapContent {
 }
 
 export interface MapCanvasProps {
-  content: MapContent;
+  content: MapDrawing;
   onPressAed?: (id: string) => void;
 }
 
@@ -38,7 +38,7 @@ const LEAST_HALF_SPAN_DEGREES = 0.001;
 
 type LngLat = [lng: number, lat: number];
 
-export const toLngLat = ({ lat, lng }: Position): LngLat => [lng, lat];
+const toLngLat = ({ lat, lng }: Position): LngLat => [lng, lat];
 
 export function boundsOf(points: readonly Position[]): { sw: LngLat; ne: LngLat } {
   const spanOf = (values: number[]): [number, number] => {
@@ -74,7 +74,7 @@ export function lineFeature(points: readonly Position[], properties: Record<stri
 }
 
 /** The content as the three GeoJSON sources that Mapbox and MapLibre both draw. */
-export function sourcesOf(content: MapContent, palette: Palette): Record<'aeds' | 'pins' | 'route', FeatureCollection> {
+export function sourcesOf(content: MapDrawing, palette: Palette): Record<'aeds' | 'pins' | 'route', FeatureCollection> {
   return {
     aeds: pointFeatures(content.aeds, ({ id }) => ({ aedId: id })),
     pins: pointFeatures(content.pins, ({ kind, label }) => ({ label, color: pinColors(palette)[kind] })),
