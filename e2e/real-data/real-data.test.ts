@@ -1,6 +1,6 @@
 import { type Address, distanceM, type NearbyAed, type Position, type Report } from '@cpr-alert/core';
 import { type CommandResult, ServerProcess, type TestVolunteer } from '@cpr-alert/testing';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
 import { featuresOf, FILES, pathOf, tableOf } from './files';
 
@@ -9,6 +9,9 @@ const IN_OFFICE_HOURS = 'n4923789892';
 const OUTDOORS_WEST = 'n6019809663';
 const OUTDOORS_SOUTH = 'n11012994142';
 const OUTDOORS_EAST = 'n11012994141';
+
+/** An AED of the file that is imported last. */
+const IN_SWITZERLAND = { lat: 47.6780089, lng: 8.8311129 };
 
 let server: ServerProcess;
 let visitor: TestVolunteer;
@@ -20,6 +23,8 @@ beforeAll(async () => {
   for (const { kind, name, path } of files) imported.set(name, await server.run('import', kind, path));
   await server.setClock('2027-01-06T12:00:00+01:00');
   visitor = await server.volunteer({ availability: { availableNow: false } });
+  // The server takes in the AEDs only some time after their import has ended.
+  await vi.waitUntil(async () => (await aedsNear(IN_SWITZERLAND))[0]?.distanceM === 0, { timeout: 120_000 });
 });
 afterAll(() => server?.stop());
 

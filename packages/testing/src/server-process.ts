@@ -1,10 +1,11 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 
 import { CommandProcess, type CommandResult, type Environment, runCommand } from './command';
 import { Stage } from './stage';
-import { TOWN_GAZETTEER_CSV } from './town';
+import { SCENE, TOWN_GAZETTEER_CSV } from './town';
 
 const DISPATCH_KEY = 'test-dispatch-key';
 
@@ -50,17 +51,30 @@ export class ServerProcess extends Stage {
     return runCommand(args, { ...this.env, CPR_PORT: new URL(this.url).port });
   }
 
+  /** Resolves once the server uses the result. A list of AEDs has to change those nearest to the scene. */
   async importText(kind: 'gazetteer' | 'aeds' | 'faq', fileName: string, text: string): Promise<void> {
+    const untilFollowed = kind === 'aeds' ? await this.#watchAeds() : null;
     const folder = scratchFolder();
     writeFileSync(path.join(folder, fileName), text);
     const { exitCode, stderr } = await this.run('import', kind, path.join(folder, fileName));
     rmSync(folder, { recursive: true });
     if (exitCode !== 0) throw new Error(`The import failed: ${stderr}`);
+    await untilFollowed?.();
   }
 
   async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<CommandResult> {
     const result = await this.command.stop(signal);
     if (this.ownsDataDir) rmSync(this.env.CPR_DATA_DIR, { recursive: true, force: true });
     return result;
+  }
+
+  /** The server holds the AEDs in memory, and takes in an import only some time after the command has ended. */
+  async #watchAeds(): Promise<() => Promise<void>> {
+    const onlooker = await this.signIn();
+    const list = (): Promise<unknown> => onlooker.call('GET', `/aeds?lat=${SCENE.lat}&lng=${SCENE.lng}`);
+    const before = await list();
+    return async () => {
+      while (isDeepStrictEqual(await list(), before));
+    };
   }
 }
