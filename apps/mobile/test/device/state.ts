@@ -7,6 +7,8 @@ function newDevice() {
     isOnline: true,
 
     storage: new Map<string, { values: Map<string, string>; bytes: string; end: number }>(),
+    /** After this many changes to its files the app is cut off from them, as by its death or a full disk. */
+    fileChangesLeft: Infinity,
     keychain: new Map<string, { value: string; accessibility: number }>(),
     /** `since_boot`: not unlocked since the phone was switched on. */
     lock: 'unlocked' as 'unlocked' | 'locked' | 'since_boot',
@@ -22,6 +24,7 @@ function newDevice() {
     locationTask: null as { name: string; options: Record<string, unknown> } | null,
     hasForegroundService: false,
     stoppingThrows: false,
+    readingPermissionThrows: false,
 
     notificationGrant: 'granted' as 'granted' | 'denied' | 'undetermined',
     criticalAlertsAllowed: false,

@@ -7,17 +7,23 @@ export const mmkv = {
   createMMKV({ id }) {
     const file = () =>
       device.storage.get(id) ?? device.storage.set(id, { values: new Map(), bytes: '', end: 0 }).get(id)!;
+    const fileToChange = () => {
+      if (device.fileChangesLeft-- <= 0) throw new Error('The file cannot be changed');
+      return file();
+    };
     return {
+      contains: (key) => file().values.has(key),
       getString: (key) => file().values.get(key),
       set(key, value) {
-        const { values, bytes, end } = file();
+        const { values, bytes, end } = fileToChange();
         values.set(key, value);
         const record = key + value;
         file().bytes = bytes.slice(0, end) + record + bytes.slice(end + record.length);
         file().end += record.length;
       },
-      remove: (key) => file().values.delete(key),
-      clearAll: () => Object.assign(file(), { values: new Map(), bytes: file().bytes.slice(0, PAGE_BYTES), end: 0 }),
+      remove: (key) => fileToChange().values.delete(key),
+      clearAll: () =>
+        Object.assign(fileToChange(), { values: new Map(), bytes: file().bytes.slice(0, PAGE_BYTES), end: 0 }),
     };
   },
 };
