@@ -82,8 +82,10 @@ function createLongPollChannel(): PushChannel {
 
   return {
     async register() {
+      const saved = savedToken.read();
+      if (saved) return saved;
       // It only names this phone: what admits the poll is the session token.
-      const token = savedToken.read() ?? `local-${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+      const token = `local-${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
       savedToken.write(token);
       return token;
     },

@@ -168,6 +168,18 @@ describe('leaving', () => {
     expect(app.calls).toMatchObject({ data: [], alarm: null, error: null });
   });
 
+  it('gives the next account a new push token, which a restart keeps', async () => {
+    const tokens = () => new Set(requestsTo('PUT /device').map(({ body }) => body!.pushToken));
+    await enrol();
+    device.notificationGrant = 'denied';
+    await launch();
+    expect([requestsTo('PUT /device').length, tokens().size]).toEqual([2, 1]);
+
+    await app.session.signOut();
+    await enrol();
+    expect(tokens().size).toBe(2);
+  });
+
   it('happens by itself when another phone takes over, and says why', async () => {
     const me = await enrol();
     await goTo('background');
