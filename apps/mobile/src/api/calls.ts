@@ -3,14 +3,15 @@ import { type AnswerAction, type Call, callSchema, type CallScope } from '@cpr-a
 import { learnServerTime } from '@/lib/clock';
 
 import { toApiError } from './common/api-error';
-import { request } from './common/client';
+import { DEFAULT_TIMEOUT_MS, request } from './common/client';
 
 /** Under the 5 s between two tries of an answer. */
 export const ANSWER_TIMEOUT_MS = 4500;
 
 export async function getOwnAlarms(scope: CallScope): Promise<Call[]> {
+  const askedAt = Date.now();
   const calls = await request(callSchema.array(), { url: '/alarms', params: { scope } });
-  if (calls[0]) learnServerTime(calls[0].serverTime);
+  if (calls[0]) learnServerTime(calls[0].serverTime, { askedAt, timeout: DEFAULT_TIMEOUT_MS });
   return calls;
 }
 

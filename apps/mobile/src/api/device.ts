@@ -37,8 +37,7 @@ export async function getPushes(
   const timeout = params.waitS * SECOND_MS + BACKGROUND_TIMEOUT_MS;
   const askedAt = Date.now();
   const { serverTime, messages } = await request(pushReplySchema, { url: '/push', params, signal, timeout });
-  // A reply that lay waiting while the app was suspended tells an old time.
-  if (Date.now() - askedAt <= timeout) learnServerTime(serverTime);
+  learnServerTime(serverTime, { askedAt, timeout });
   return messages;
 }
 

@@ -22,7 +22,9 @@ export function serverNow(): Instant {
   return toServerTime(Date.now());
 }
 
-export function learnServerTime(serverTime: string): void {
+/** A reply that outlasted its request's timeout lay waiting while the app was suspended, and tells an old time. */
+export function learnServerTime(serverTime: string, request: { askedAt: Instant; timeout: number }): void {
+  if (Date.now() - request.askedAt > request.timeout) return;
   const correction = Date.parse(serverTime) - serverNow();
   serverLeadMs += correction;
   if (Math.abs(correction) > SECOND_MS) savedLead.write(serverLeadMs);

@@ -77,6 +77,7 @@ export function loadAxios() {
     await radio.syncServerClock();
     const response = await http({
       ...config,
+      validateStatus: null,
       baseURL: radio.serverUrl,
       signal,
       timeout: 0,
@@ -90,6 +91,9 @@ export function loadAxios() {
     radio.inFlight.delete(flight);
     await hold?.();
     if (isReplyLost) throw networkError(config);
+    // Only now, so that a refusal can be held or lost like any other reply.
+    if (!config.validateStatus(response.status))
+      throw new axios.AxiosError('Refused', undefined, config, null, response);
     return response;
   }
 

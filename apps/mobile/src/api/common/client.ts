@@ -10,7 +10,9 @@ import { localError, toApiError } from './api-error';
 /** A 204. A Wi-Fi portal's page with status 200 does not pass for it. */
 export const noContent = z.literal('').transform(() => undefined);
 
-const http = create({ baseURL: buildSettings.apiUrl, timeout: 15 * SECOND_MS });
+export const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
+
+const http = create({ baseURL: buildSettings.apiUrl, timeout: DEFAULT_TIMEOUT_MS });
 
 /** One sign-in. Requests belong to the one in which they began. */
 interface Credentials {

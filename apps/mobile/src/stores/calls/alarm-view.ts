@@ -1,6 +1,6 @@
 import { type Call, type CloseReason } from '@cpr-alert/core';
 
-import { isGoing, isOffered, type Ledger, offerKey, queued } from './ledger';
+import { isGoing, isOffered, type Ledger, mayStillAccept, offerKey, queued } from './ledger';
 
 export type Delivery = 'delivered' | 'sending' | 'failed';
 export type EndReason = CloseReason | 'filled' | 'too_late' | 'not_delivered';
@@ -57,8 +57,7 @@ function endedView(ledger: Ledger, call: Call): EndedAlarm | null {
   const mark = ledger.marks[offerKey(call)];
   if (mark === undefined || mark === 'dismissed') return null;
   const reason = endReason(ledger, call, mark === 'accepted');
-  const canStillGo = call.canAccept && !queued(ledger, call, 'decline', 'withdraw');
-  return reason && { kind: 'ended', call, reason, canStillGo };
+  return reason && { kind: 'ended', call, reason, canStillGo: mayStillAccept(ledger, call) };
 }
 
 function viewOf(ledger: Ledger, call: Call): AlarmView | null {

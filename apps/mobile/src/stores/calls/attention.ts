@@ -7,7 +7,7 @@ import { useMetronomeStore } from '@/stores/metronome/store';
 import { usePermissionsStore } from '@/stores/permissions/store';
 
 import { syncAlerts } from './alerts';
-import { isOffered, offerKey } from './ledger';
+import { isOffered, mayStillAccept, offerKey } from './ledger';
 import { sendAnswers, settleCalls, syncLedger, useLedgerStore } from './store';
 
 const RETRY_MS = 5 * SECOND_MS;
@@ -19,11 +19,13 @@ export async function handlePush(): Promise<boolean> {
   return isInForeground() || (areAlertsShown && usePermissionsStore.getState().canAlert);
 }
 
-/** A button on a notification counts only for the offer that it was made for, and only while that is open. */
+/** A button on a notification counts only for the offer that it was made for, while the server would take it. */
 export async function handleNoticeAction(id: string, action: NoticeAction): Promise<void> {
   const findOffer = (): string | undefined => {
     const ledger = settleCalls();
-    return ledger.calls.find((call) => offerKey(call) === id && isOffered(ledger, call))?.id;
+    const call = ledger.calls.find((known) => offerKey(known) === id);
+    if (!call) return undefined;
+    return isOffered(ledger, call) || (action === 'accept' && mayStillAccept(ledger, call)) ? call.id : undefined;
   };
   if (!findOffer()) await syncLedger().catch(() => undefined);
   const callId = findOffer();

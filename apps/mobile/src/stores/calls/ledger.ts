@@ -58,6 +58,11 @@ export function isOffered(ledger: Ledger, call: Call): boolean {
   return call.response === 'none' && !queued(ledger, call, 'accept', 'decline');
 }
 
+/** Also just past the window, and for one who was cancelled but is nearer than those on their way. */
+export function mayStillAccept(ledger: Ledger, call: Call): boolean {
+  return call.canAccept && !queued(ledger, call, 'decline', 'withdraw');
+}
+
 function withSceneOf(call: Call, { victimAddressText, victimLat, victimLng, aed, route }: Partial<Call>): Call {
   return { ...call, victimAddressText, victimLat, victimLng, aed, route };
 }
@@ -121,6 +126,11 @@ export function withFetched(ledger: Ledger, fetched: Call[], fetchedAt: Instant)
   return { ...ledger, calls, fetchedAt, answers };
 }
 
+/** A slow reply must not undo a closing or a new round: their push is acknowledged, and will not come again. */
+function laterOf(known: Call, reply: Call): Call {
+  return known.round > reply.round || (known.state === 'closed' && reply.state !== 'closed') ? known : reply;
+}
+
 /** Takes in the server's reply to an answer, which it has either taken or refused for good. */
 export function withReply(ledger: Ledger, { callId, action }: QueuedAnswer, reply: Call | null): Ledger {
   // After the reply to a withdrawal, an accept that never got through must not come back to life.
@@ -131,7 +141,7 @@ export function withReply(ledger: Ledger, { callId, action }: QueuedAnswer, repl
   return {
     ...ledger,
     marks: hasLeft ? { ...ledger.marks, [offerKey(reply)]: 'dismissed' } : ledger.marks,
-    calls: ledger.calls.flatMap((call) => (call.id === callId ? (reply ?? []) : call)),
+    calls: ledger.calls.flatMap((call) => (call.id !== callId ? call : reply ? laterOf(call, reply) : [])),
     answers: ledger.answers.filter((answer) => !isDone(answer)),
   };
 }

@@ -131,6 +131,18 @@ describe('an offer', () => {
     }
   );
 
+  it('is not brought back by a list that lay waiting while the app was suspended', async () => {
+    await enrol();
+    await raise();
+    const list = holdReply('GET /alarms');
+    const refreshed = app.calls.refresh();
+    await list.isHeld;
+    jest.setSystemTime(Date.now() + 600_000);
+    list.release();
+    await refreshed;
+    expect(app.calls).toMatchObject({ alarm: null, data: [{ response: 'expired' }] });
+  });
+
   it('shows the nearer of two first, and the other after a decline', async () => {
     await enrol();
     const [far, near] = [away(0), away(1200)];
@@ -200,6 +212,27 @@ describe('the buttons on the notification', () => {
     await pressNotificationButton(rings()[0].id, 'accept');
     await settle();
     expect((await world.server.report(alarm)).counts.acceptedCpr).toBe(1);
+  });
+
+  it('accept just after the window, as the server takes a late accept', async () => {
+    await enrol();
+    const alarm = await raise();
+    launchWithoutScreen();
+    await wait(121, 121);
+    await pressNotificationButton(rings()[0].id, 'accept');
+    await settle();
+    expect((await world.server.report(alarm)).counts.acceptedCpr).toBe(1);
+    expect(app.calls.alarm).toMatchObject({ kind: 'active', call: { victimAddressText: SCENE_ADDRESS } });
+  });
+
+  it('do not undo a decline that is still queued', async () => {
+    await enrol();
+    const alarm = await raise();
+    await goOffline();
+    app.calls.answer(alarm.id, 'decline');
+    await pressNotificationButton(rings()[0].id, 'accept');
+    await settle();
+    expect(app.calls.ledger.answers).toMatchObject([{ action: 'decline' }]);
   });
 
   it('do not reopen a declined alarm', async () => {

@@ -121,6 +121,35 @@ it('is not undone by a list that was already on its way', async () => {
   expect(device.shown).toHaveLength(1);
 });
 
+it('does not hide a closing that overtook its reply', async () => {
+  const reply = holdReply(`POST /alarms/${alarm.id}/respond`);
+  app.calls.answer(alarm.id, 'accept');
+  await reply.isHeld;
+  await world.server.end(alarm, 'unsafe_scene');
+  await settle();
+  reply.release();
+  await settle();
+  expect(app.calls.alarm).toMatchObject({ kind: 'ended', reason: 'unsafe_scene' });
+});
+
+it('does not hide a new round that overtook its refusal', async () => {
+  const other = await world.server.volunteer({ fix: away(100) });
+  const second = await raise({ requiredCpr: 1 });
+  const push = holdReply('GET /push');
+  await other.answer(second, 'accept');
+  await push.isHeld;
+
+  const refusal = holdReply(`POST /alarms/${second.id}/respond`);
+  app.calls.answer(second.id, 'accept');
+  await refusal.isHeld;
+  await other.answer(second, 'withdraw');
+  push.release();
+  await settle();
+  refusal.release();
+  await settle();
+  expect([...device.tray.keys()]).toContain(`${second.id}:2`);
+});
+
 it('gives the reason if the server refuses it', async () => {
   await goOffline();
   await answer('accept');
