@@ -12,6 +12,7 @@ function isGranted() {
 }
 
 function foregroundPermission() {
+  if (device.readingPermissionThrows) throw new Error('Permissions module not found');
   const isApproximate = device.locationGrant === 'approximate';
   return {
     granted: isGranted(),

@@ -10,7 +10,7 @@ import { type Cached } from '@/stores/common/cached-store';
 import { useFaqStore } from '@/stores/faq/store';
 import { registerDevice } from '@/stores/location/device';
 import { endBackOff, reportFixes, reportIfDue, reportIfOverdue } from '@/stores/location/reporting';
-import { syncTracking } from '@/stores/location/tracking';
+import { noteTrackingAlive, syncTracking } from '@/stores/location/tracking';
 import { usePermissionsStore } from '@/stores/permissions/store';
 import { syncPhoto } from '@/stores/photo/store';
 import { useProfileStore } from '@/stores/profile/store';
@@ -46,6 +46,7 @@ export async function syncLocation(): Promise<void> {
 
 /** The location task. It may be all that runs of the app, and the process may end as soon as it settles. */
 export async function handleFixes(fixes: ReportedFix[]): Promise<void> {
+  if (fixes.length > 0) noteTrackingAlive();
   await resume();
   await Promise.all([reportFixes(fixes).then(reportIfOverdue), syncTracking()]);
 }
@@ -66,13 +67,14 @@ export async function heartbeat(): Promise<void> {
 export async function catchUp(): Promise<void> {
   await recallSignIn();
   endBackOff();
-  const permissionsRead = usePermissionsStore.getState().refresh();
+  // Location can be started only while the app is in view, which may be over before the server replies.
+  const trackingSynced = usePermissionsStore.getState().refresh().then(syncTracking);
   if (isRegistered()) {
     pushChannel.reconnect();
     // Side by side, so that nothing holds up an alarm.
     await Promise.all([sendAnswers(), useLedgerStore.getState().refresh(), refreshAll(accountStores())]);
   }
-  await permissionsRead;
+  await trackingSynced;
   await syncLocation();
   if (isRegistered() && isInForeground()) await prepareForOffline();
 }

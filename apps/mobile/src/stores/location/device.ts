@@ -13,14 +13,14 @@ import { remember, useReportedStore } from './store';
 
 /** Tells the server what this phone may do, if it does not know yet. Rejects if it cannot be told. */
 export const registerDevice = coalesced(async () => {
-  const { location, canAlert } = await knownPermissions();
+  const { isKnown, location, canAlert } = await knownPermissions();
   const device: DeviceInput = {
     platform: deviceInputSchema.shape.platform.parse(Platform.OS),
     pushToken: await pushChannel.register(),
     locationMode: givesPrecisePosition(location) ? 'precise' : 'none',
     notificationsAllowed: canAlert,
   };
-  if (!isRegistered() || shallow(device, useReportedStore.getState().device)) return;
+  if (!isKnown || !isRegistered() || shallow(device, useReportedStore.getState().device)) return;
 
   // A request whose reply is lost may still have arrived, so until the reply the server's state is unknown.
   remember({ device: null, ...(device.locationMode === 'none' && { reported: null }) });

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { coalesced } from '@/lib/async';
 import { attempt } from '@/lib/log';
+import { isInForeground } from '@/services/app-state';
 import { givesPrecisePosition, type LocationAccess } from '@/services/location/access';
 import { locator } from '@/services/location/locator';
 import { notifications } from '@/services/notifications';
@@ -9,7 +10,7 @@ import { type NotificationAccess } from '@/services/notifications/types';
 
 export interface Permissions extends NotificationAccess {
   location: LocationAccess;
-  /** False until the device has been asked. */
+  /** False until the device has answered. */
   isKnown: boolean;
   /** No alarm can come by push. */
   smsOnly: boolean;
@@ -32,12 +33,15 @@ export const usePermissionsStore = create<PermissionsState>((set, get) => ({
   smsOnly: false,
 
   refresh: coalesced(async () => {
-    const [location = get().location, access] = await Promise.all([
+    const [locationRead, access] = await Promise.all([
       attempt('read the location permission', () => locator.readAccess()),
       attempt('read the notification permission', () => notifications.readAccess()),
     ]);
     const { canAlert } = access ?? get();
-    set({ ...access, location, isKnown: true, smsOnly: !givesPrecisePosition(location) || !canAlert });
+    const location = locationRead ?? get().location;
+    // Only where the volunteer can see it and mend it does a failed first read count as no permission.
+    const isKnown = get().isKnown || locationRead !== undefined || isInForeground();
+    set({ ...access, location, isKnown, smsOnly: !givesPrecisePosition(location) || !canAlert });
   }),
   async requestLocation() {
     await attempt('ask for location', () => locator.requestAccess());
