@@ -82,6 +82,17 @@ function checkIos({ infoPlist, entitlements }: ResolvedConfig['ios']): void {
   assert.equal(infoPlist.NSMicrophoneUsageDescription, undefined);
 }
 
+/** The module is linked, and the folder that it excludes is the one that MMKV uses. */
+function checkBackupExclusion({ infoPlist }: ResolvedConfig['ios']): void {
+  assert.match(run('expo-modules-autolinking', 'resolve', '-p', 'apple', '--json'), /BackupExclusionSubscriber/);
+  assert.match(
+    readFileSync('../../node_modules/react-native-mmkv/ios/HybridMMKVPlatformContext.swift', 'utf8'),
+    /return \.documentDirectory[^]*appendingPathComponent\("mmkv"/,
+    'MMKV no longer keeps its files in Documents/mmkv'
+  );
+  assert.equal(infoPlist.AppGroupIdentifier, undefined, "MMKV would keep its files in the app group's folder");
+}
+
 /** Bundling finds an import that only the web accepts. */
 function checkBundles(): void {
   const folder = mkdtempSync(path.join(tmpdir(), 'cpr-alert-bundles-'));
@@ -104,6 +115,7 @@ const resolved: ResolvedConfig = JSON.parse(run('expo', 'config', '--type', 'int
   .modResults;
 checkAndroid(resolved.android);
 checkIos(resolved.ios);
-console.log('Permissions, background modes and entitlements are as intended.');
+checkBackupExclusion(resolved.ios);
+console.log('Permissions, background modes, entitlements and the backup exclusion are as intended.');
 checkBundles();
 console.log('The Android and iOS bundles build.');
