@@ -1,3 +1,4 @@
+import { batched } from '@/db/batched';
 import { chunks } from '@/db/chunks';
 import { prepared } from '@/db/prepared';
 import { type Db } from '@/db/schema';
@@ -26,9 +27,10 @@ export async function startSession({ db, revision }: Write, volunteerId: string)
   return token;
 }
 
-const sessionsWith = prepared((db, tokenHash: string) =>
-  db.selectFrom('sessions').selectAll().where('tokenHash', '=', tokenHash)
+const sessionsAmong = prepared((db, tokenHashes: readonly string[]) =>
+  db.selectFrom('sessions').selectAll().where('tokenHash', 'in', tokenHashes)
 );
+const sessionsWith = batched(sessionsAmong, ({ tokenHash }) => tokenHash);
 
 export async function requireSession(db: Db, tokenHash: string): Promise<Session> {
   const [session] = await sessionsWith(db, tokenHash);
@@ -55,27 +57,22 @@ export function writeAs<Result>(
 export async function liveSessions(db: Db, sessions: readonly Session[]): Promise<Set<string>> {
   const live = new Set<string>();
   for (const hashes of chunks(sessions.map(({ tokenHash }) => tokenHash))) {
-    const rows = await db
-      .selectFrom('sessions')
-      .select('tokenHash')
-      .where('tokenHash', 'in', hashes)
-      .where('replaced', '=', 0)
-      .execute();
-    for (const { tokenHash } of rows) live.add(tokenHash);
+    for (const { tokenHash, replaced } of await sessionsAmong(db, hashes)) if (!replaced) live.add(tokenHash);
   }
   return live;
 }
 
 /** Ends the volunteer's earlier sign-ins, and says whether there were any. */
 export async function replaceOlderSessions({ db }: Write, { volunteerId, revision }: Session): Promise<boolean> {
-  const { numUpdatedRows } = await db
+  const replaced = await db
     .updateTable('sessions')
     .set({ replaced: 1 })
     .where('volunteerId', '=', volunteerId)
     .where('revision', '<', revision)
     .where('replaced', '=', 0)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+    .returning('tokenHash')
+    .execute();
+  return replaced.length > 0;
 }
 
 export async function endSession({ db }: Write, { tokenHash }: Session): Promise<void> {

@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { Kysely } from 'kysely';
+import { type Dialect, Kysely } from 'kysely';
 
 import { IN_MEMORY, type Settings } from '@/settings';
 import { UserError } from '@/user-error';
@@ -32,15 +32,19 @@ async function dialectFor({ dataDir, databaseUrl }: Location): Promise<StoreDial
   return sqliteDialect(sqliteFile(dataDir));
 }
 
+export function connectThrough(dialect: Dialect): Db {
+  return new Kysely<Tables>({
+    dialect,
+    log: (event) => void (event.level === 'error' && markStoreFailure(event.error)),
+  });
+}
+
 /** Connects and brings the tables up to date. Close it with `db.destroy()`. */
 export async function openDatabase(location: Location): Promise<Database> {
   let db: Db | undefined;
   try {
     const dialect = await dialectFor(location);
-    db = new Kysely<Tables>({
-      dialect: dialect.kysely,
-      log: (event) => void (event.level === 'error' && markStoreFailure(event.error)),
-    });
+    db = connectThrough(dialect.kysely);
     await migrate(db, dialect);
     return { db, dialect };
   } catch (cause) {

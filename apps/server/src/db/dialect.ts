@@ -5,6 +5,8 @@ import { type Db } from './schema';
 /** Everything in which SQLite and PostgreSQL differ. Queries and migrations are written once against this. */
 export interface StoreDialect {
   readonly kysely: Dialect;
+  /** A connection for the store's writes alone, where the database has more than one: no alarm waits behind reads. */
+  readonly writer?: Dialect;
   readonly bytesType: 'blob' | 'bytea';
   /** Changes when the database server restarts or another takes its place. */
   readonly incarnation: RawBuilder<string>;

@@ -7,12 +7,15 @@ import PQueue from 'p-queue';
 import { type Clock } from '@/clock';
 import { type Roster } from '@/roster/roster';
 
-import { type Database } from './database';
+import { connectThrough, type Database } from './database';
 import { storeOverloaded } from './dialect';
 import { prepared } from './prepared';
-import { type Db } from './schema';
+import { type Db, type Tables } from './schema';
 
 const LONGEST_QUEUE_WAIT_MS = 10_000;
+
+/** Of the writes that wait on this node, the control room's go first, and then those that send its alarms. */
+const PRIORITY = { controlRoom: 2, dispatch: 1, routine: 0 } as const;
 
 /** One write, holding the lock. It awaits nothing but its own queries. */
 export interface Write {
@@ -22,8 +25,8 @@ export interface Write {
   readonly moment: Moment;
   /** Holds everything committed before this write, and nothing of this write. */
   readonly roster: Roster;
-  /** Wakes the senders and long polls of every node once this write commits. */
-  announceMessages(): void;
+  /** Gives the first of `count` ids, which commit in order. The commit wakes every node's sender and long polls. */
+  takeMessageIds(count: number): number;
 }
 
 interface StoreEvents {
@@ -33,9 +36,14 @@ interface StoreEvents {
   reloaded: [];
 }
 
+type Counter = Tables['counter'];
+
+const storeLastMessageId = prepared((db, lastMessageId: number) => db.updateTable('counter').set({ lastMessageId }));
+
 /** Runs every write on volunteers, alarms and messages, one at a time across all nodes. */
 export class Store extends EventEmitter<StoreEvents> {
   readonly #queue = new PQueue({ concurrency: 1 });
+  readonly #writer: Db;
   readonly #stopListening: () => Promise<void>;
   #incarnation: string | undefined;
 
@@ -43,7 +51,7 @@ export class Store extends EventEmitter<StoreEvents> {
     db
       .updateTable('counter')
       .set({ revision: sql`revision + 1` })
-      .returning(['revision', this.database.dialect.incarnation.as('incarnation')])
+      .returning(['revision', 'lastMessageId', this.database.dialect.incarnation.as('incarnation')])
   );
 
   constructor(
@@ -53,6 +61,7 @@ export class Store extends EventEmitter<StoreEvents> {
     private readonly timeZone: string
   ) {
     super();
+    this.#writer = database.dialect.writer ? connectThrough(database.dialect.writer) : database.db;
     this.#stopListening = database.dialect.listen(() => this.emit('messages'));
   }
 
@@ -60,46 +69,49 @@ export class Store extends EventEmitter<StoreEvents> {
     return momentAt(this.clock.now(), this.timeZone);
   }
 
-  /** Resolves once the work is committed. An urgent write goes ahead of those still waiting on this node. */
-  write<Result>(work: (write: Write) => Promise<Result>, { urgent = false } = {}): Promise<Result> {
-    const queuedAt = performance.now();
+  /** Resolves once the work is committed. Only routine work is refused for having waited too long. */
+  write<Result>(work: (write: Write) => Promise<Result>, rank: keyof typeof PRIORITY = 'routine'): Promise<Result> {
+    const giveUpAt = rank === 'routine' ? performance.now() + LONGEST_QUEUE_WAIT_MS : Infinity;
     const start = (): Promise<Result> =>
-      performance.now() - queuedAt > LONGEST_QUEUE_WAIT_MS ? Promise.reject(storeOverloaded()) : this.#transact(work);
-    return this.#queue.add(start, { priority: urgent ? 1 : 0 });
+      performance.now() > giveUpAt ? Promise.reject(storeOverloaded()) : this.#transact(work);
+    return this.#queue.add(start, { priority: PRIORITY[rank] });
   }
 
   async close(): Promise<void> {
     await this.#queue.onIdle();
     await this.#stopListening();
-    await this.database.db.destroy();
+    await Promise.all([this.#writer.destroy(), this.database.db.destroy()]);
   }
 
   async #transact<Result>(work: (write: Write) => Promise<Result>): Promise<Result> {
-    let hasMessages = false;
-    const announceMessages = (): void => void (hasMessages = true);
+    let messageCount = 0;
 
-    const result = await this.database.db.transaction().execute(async (db) => {
-      const revision = await this.#lockAndCatchUp(db);
-      const outcome = await work({ db, revision, moment: this.moment(), roster: this.roster, announceMessages });
-      if (hasMessages) await this.database.dialect.announce(db);
+    const result = await this.#writer.transaction().execute(async (db) => {
+      const { revision, lastMessageId } = await this.#lockAndCatchUp(db);
+      const takeMessageIds = (count: number): number => lastMessageId + (messageCount += count) - count + 1;
+      const outcome = await work({ db, revision, moment: this.moment(), roster: this.roster, takeMessageIds });
+      if (messageCount > 0) {
+        await storeLastMessageId(db, lastMessageId + messageCount);
+        await this.database.dialect.announce(db);
+      }
       return outcome;
     });
 
-    if (hasMessages) this.emit('messages');
+    if (messageCount > 0) this.emit('messages');
     return result;
   }
 
-  async #lockAndCatchUp(db: Db): Promise<number> {
-    const [{ revision, incarnation }] = (await this.#takeLock(db)) as [{ revision: number; incarnation: string }];
+  async #lockAndCatchUp(db: Db): Promise<Counter> {
+    const [{ incarnation, ...counter }] = (await this.#takeLock(db)) as [Counter & { incarnation: string }];
 
     // A failover or a restore can lose commits that the roster has seen, and then hand their revisions out again.
-    if (revision <= this.roster.revision || incarnation !== (this.#incarnation ?? incarnation)) {
+    if (counter.revision <= this.roster.revision || incarnation !== (this.#incarnation ?? incarnation)) {
       await this.roster.load(db);
       this.emit('reloaded');
     } else {
       await this.roster.catchUp(db);
     }
     this.#incarnation = incarnation;
-    return revision;
+    return counter;
   }
 }

@@ -11,9 +11,8 @@ import {
 } from '@cpr-alert/core';
 import { LRUCache } from 'lru-cache';
 
-import { chunks } from '@/db/chunks';
+import { insertRows } from '@/db/insert-rows';
 import { type Db, type Tables, toFlag } from '@/db/schema';
-import { takeIncoming } from '@/db/upsert';
 import { HttpError } from '@/http/errors';
 
 /** An alarm with what the rules have no need to know. */
@@ -90,7 +89,15 @@ export async function writeAlarm(db: Db, record: AlarmRecord): Promise<void> {
   const { alarm, incidentId, victimAddressText } = record;
   const { id, createdAt, victim, requiredCpr, requiredAed, state, closeReason, round } = alarm;
   const arrivals = alarm.recipients.map(({ arrivedAt }) => arrivedAt).filter((at) => at !== null);
-  const changing = {
+  const row = {
+    id,
+    incidentId,
+    createdAt,
+    victimLat: victim.lat,
+    victimLng: victim.lng,
+    victimAddressText,
+    requiredCpr,
+    requiredAed,
     state,
     closeReason,
     latestRound: round,
@@ -99,29 +106,17 @@ export async function writeAlarm(db: Db, record: AlarmRecord): Promise<void> {
     firstArrivalAt: arrivals.length > 0 ? Math.min(...arrivals) : null,
     version: randomUUID(),
   };
-  const fixed = { id, incidentId, createdAt, victimLat: victim.lat, victimLng: victim.lng, victimAddressText };
-  await db
-    .insertInto('alarms')
-    .values({ ...fixed, requiredCpr, requiredAed, ...changing })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(takeIncoming(changing)))
-    .execute();
-  written.set(changing.version, record);
+  await insertRows(db, 'alarms', [row], { key: ['id'] });
+  written.set(row.version, record);
 }
 
 export async function replaceOfferedAeds(db: Db, alarmId: string, aeds: readonly Aed[]): Promise<void> {
   await db.deleteFrom('offeredAeds').where('alarmId', '=', alarmId).execute();
-  for (const rows of chunks(aeds.map((aed) => ({ alarmId, aedId: aed.id, aed: JSON.stringify(aed) })))) {
-    await db.insertInto('offeredAeds').values(rows).execute();
-  }
+  const rows = aeds.map((aed) => ({ alarmId, aedId: aed.id, aed: JSON.stringify(aed) }));
+  await insertRows(db, 'offeredAeds', rows);
 }
 
 export async function writeRecipients(db: Db, alarm: Alarm, recipients: readonly Recipient[]): Promise<void> {
-  const key = ['alarmId', 'volunteerId'] as const;
-  for (const rows of chunks(recipients.map((recipient) => toRecipientRow(alarm, recipient)))) {
-    await db
-      .insertInto('recipients')
-      .values(rows)
-      .onConflict((conflict) => conflict.columns(key).doUpdateSet(takeIncoming(rows[0], key)))
-      .execute();
-  }
+  const rows = recipients.map((recipient) => toRecipientRow(alarm, recipient));
+  await insertRows(db, 'recipients', rows, { key: ['alarmId', 'volunteerId'] });
 }

@@ -43,7 +43,7 @@ export function callRoutes(api: Api, services: Services): void {
   api.post(
     '/alarms/:id/respond',
     {
-      config: { lane: 'urgent' },
+      config: { lane: 'answer' },
       schema: {
         summary: 'Accept, decline, withdraw or arrive',
         params: idParams,

@@ -1,4 +1,4 @@
-import { alarmInputSchema, closeAlarm, endInputSchema, reportSchema } from '@cpr-alert/core';
+import { type Alarm, alarmInputSchema, closeAlarm, endInputSchema, reportSchema } from '@cpr-alert/core';
 
 import { type Api, idParams, sentAsBuilt } from '@/http/api';
 import { type Services } from '@/services';
@@ -22,7 +22,7 @@ export function controlRoomRoutes(api: Api, services: Services): void {
       },
     },
     async ({ body }, reply) => {
-      const { record, isNew } = await store.write((write) => raiseAlarm(services, write, body), { urgent: true });
+      const { record, isNew } = await store.write((write) => raiseAlarm(services, write, body), 'controlRoom');
       return reply.code(isNew ? 201 : 200).send(toReport(record));
     }
   );
@@ -36,14 +36,9 @@ export function controlRoomRoutes(api: Api, services: Services): void {
   api.post(
     '/dispatch/alarms/:id/end',
     { schema: { summary: 'End an alarm', params: idParams, body: endInputSchema, response: { 200: reportSchema } } },
-    async ({ params, body }) =>
-      toReport(
-        await store.write(
-          (write) => changeAlarm(services, write, params.id, (alarm) => closeAlarm(alarm, body.reason)),
-          {
-            urgent: true,
-          }
-        )
-      )
+    async ({ params, body }) => {
+      const close = (alarm: Alarm): Alarm => closeAlarm(alarm, body.reason);
+      return toReport(await store.write((write) => changeAlarm(services, write, params.id, close), 'controlRoom'));
+    }
   );
 }

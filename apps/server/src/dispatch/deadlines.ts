@@ -10,7 +10,7 @@ export async function applyDueDeadlines(services: Services): Promise<boolean> {
   let appliedAny = false;
   for (const { id } of due) {
     try {
-      await store.write((write) => changeAlarm(services, write, id), { urgent: true });
+      await store.write((write) => changeAlarm(services, write, id), 'dispatch');
       appliedAny = true;
     } catch (error) {
       // It stays due, and must not hold up the alarms behind it.

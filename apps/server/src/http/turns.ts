@@ -1,9 +1,9 @@
-/** In the order in which they are served: an alarm for a held poll, polls and answers, and all else. */
-const LANES = ['alarm', 'urgent', 'normal'] as const;
+/** In the order in which they are served: an alarm for a held poll, answers, polls, and all else. */
+const LANES = ['alarm', 'answer', 'poll', 'normal'] as const;
 export type Lane = (typeof LANES)[number];
 
 /** Requests are cheaper a few at a time, but an answer is slow enough to go alone. */
-const PER_TURN: Record<Lane, number> = { alarm: 8, urgent: 1, normal: 12 };
+const PER_TURN: Record<Lane, number> = { alarm: 8, answer: 1, poll: 12, normal: 12 };
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -16,7 +16,7 @@ declare module 'fastify' {
  * one turn, they would keep the control room's next request, which never waits here, from even being read.
  */
 export class Turns {
-  readonly #waiting: Record<Lane, (() => void)[]> = { alarm: [], urgent: [], normal: [] };
+  readonly #waiting: Record<Lane, (() => void)[]> = { alarm: [], answer: [], poll: [], normal: [] };
 
   wait(lane: Lane = 'normal'): Promise<void> {
     if (!this.#nextLane()) setImmediate(() => this.#admit());

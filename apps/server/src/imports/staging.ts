@@ -129,13 +129,13 @@ export class Staging {
   }
 
   async #setLease(on: Db, leaseUntil: number): Promise<void> {
-    const { numUpdatedRows } = await on
+    const held = await on
       .updateTable('imports')
       .set({ leaseUntil })
       .where('id', '=', this.#id)
       .where('leaseUntil', '>', NO_LEASE)
-      .executeTakeFirstOrThrow();
-    if (!numUpdatedRows)
-      throw new UserError('The import stood still for over a minute and was given up. Run it again.');
+      .returning('id')
+      .executeTakeFirst();
+    if (!held) throw new UserError('The import stood still for over a minute and was given up. Run it again.');
   }
 }

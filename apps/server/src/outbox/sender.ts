@@ -46,14 +46,11 @@ export class Sender {
     if ([toSend, outdatedIds, sent, failed].every(({ length }) => length === 0)) return false;
 
     // The outcomes come first, so that a send of ours whose lease has run out is not started again.
-    const claimed = await store.write(
-      async (write) => {
-        await removeMessages(write, [...sent, ...outdatedIds]);
-        await retryLater(write, failed);
-        return lease(write, toSend);
-      },
-      { urgent: true }
-    );
+    const claimed = await store.write(async (write) => {
+      await removeMessages(write, [...sent, ...outdatedIds]);
+      await retryLater(write, failed);
+      return lease(write, toSend);
+    }, 'dispatch');
 
     for (const id of [...sent, ...failed]) this.#sends.delete(id);
     for (const message of claimed) this.#start(message);

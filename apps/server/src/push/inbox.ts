@@ -1,5 +1,6 @@
 import { type Instant, isStillTrue, type PushMessage, toIso } from '@cpr-alert/core';
 
+import { batched } from '@/db/batched';
 import { prepared } from '@/db/prepared';
 import { type Db, type Tables } from '@/db/schema';
 import { type Write } from '@/db/store';
@@ -8,7 +9,7 @@ export function toPushMessage({ id, kind, alarmId, round, expiresAt }: Tables['p
   return { id, kind, alarmId, round, expiresAt: toIso(expiresAt) };
 }
 
-const pushesAfter = prepared((db, volunteerId: string, after: number) =>
+const pushesForAny = prepared((db, volunteerIds: readonly string[]) =>
   db
     .selectFrom('pushes')
     .innerJoin('recipients', (join) =>
@@ -16,15 +17,16 @@ const pushesAfter = prepared((db, volunteerId: string, after: number) =>
     )
     .selectAll('pushes')
     .select(['recipients.round as currentRound', 'response'])
-    .where('pushes.volunteerId', '=', volunteerId)
-    .where('id', '>', after)
-    .orderBy('id')
+    .where('pushes.volunteerId', 'in', volunteerIds)
 );
+const pushesFor = batched(pushesForAny, ({ volunteerId }) => volunteerId);
 
 /** The pushes that are neither acknowledged nor outdated, oldest first. */
 export async function listPushes(db: Db, volunteerId: string, after: number, now: Instant): Promise<PushMessage[]> {
-  return (await pushesAfter(db, volunteerId, after))
+  return (await pushesFor(db, volunteerId))
+    .filter(({ id }) => id > after)
     .filter((push) => isStillTrue(push, { round: push.currentRound, response: push.response }, now))
+    .sort((a, b) => a.id - b.id)
     .map(toPushMessage);
 }
 

@@ -29,7 +29,7 @@ export function pushRoutes(api: Api, services: Services): void {
     '/push',
     {
       ...sentAsBuilt,
-      config: { routine: true, lane: 'urgent' },
+      config: { routine: true, lane: 'poll' },
       schema: {
         summary: 'Wait for alarms, cancellations and closings',
         querystring: pushQuerySchema,
@@ -48,9 +48,9 @@ export function pushRoutes(api: Api, services: Services): void {
       const waiting = await read();
       if (waiting.messages.length > 0 || query.waitS === 0) return waiting;
 
-      await turns.wait((await watch.done) === 'alarm' ? 'alarm' : 'urgent');
-      await requireSession(db, session.tokenHash);
-      return read();
+      await turns.wait((await watch.done) === 'alarm' ? 'alarm' : 'poll');
+      const [woken] = await Promise.all([read(), requireSession(db, session.tokenHash)]);
+      return woken;
     }
   );
 

@@ -1,8 +1,8 @@
 import { type AvailabilityBlock, type Fix, standingOf } from '@cpr-alert/core';
 
 import { chunks } from '@/db/chunks';
+import { insertRows } from '@/db/insert-rows';
 import { type Write } from '@/db/store';
-import { takeIncoming } from '@/db/upsert';
 import { parseDetails } from '@/volunteers/details';
 
 import { encodeFacts } from './facts';
@@ -40,11 +40,7 @@ export async function stampVolunteer({ db, revision }: Write, volunteerId: strin
     factsRevision: revision,
     ...(facts ? { facts: encodeFacts(facts) } : { facts: null, ...NO_FIX }),
   };
-  await db
-    .insertInto('roster')
-    .values({ volunteerId, ...stamp })
-    .onConflict((conflict) => conflict.column('volunteerId').doUpdateSet(stamp))
-    .execute();
+  await insertRows(db, 'roster', [{ volunteerId, ...stamp }], { key: ['volunteerId'] });
 }
 
 /** Stores fixes by volunteer id. They must be on the roster: the insert is only a way to update many rows at once. */
@@ -52,13 +48,7 @@ export async function stampFixes({ db, revision }: Write, fixes: ReadonlyMap<str
   const rows = [...fixes].map(([volunteerId, fix]) => {
     return { volunteerId, revision, factsRevision: revision, fixLat: fix.lat, fixLng: fix.lng, fixAt: fix.at };
   });
-  for (const chunk of chunks(rows)) {
-    await db
-      .insertInto('roster')
-      .values(chunk)
-      .onConflict((conflict) => conflict.column('volunteerId').doUpdateSet(takeIncoming({ revision, ...NO_FIX })))
-      .execute();
-  }
+  await insertRows(db, 'roster', rows, { key: ['volunteerId'], keep: ['factsRevision'] });
 }
 
 export async function eraseFixes({ db, revision }: Write, volunteerIds: readonly string[]): Promise<void> {
