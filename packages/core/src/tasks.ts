@@ -26,15 +26,20 @@ interface AedOption<Aed> {
 }
 
 /** An AED's leg to the victim is the same for everyone, so it is measured once. */
-type LastLeg<Aed> = readonly [aed: Aed, toVictimM: number];
+interface LastLeg<Aed> extends Position {
+  readonly aed: Aed;
+  readonly toVictimM: number;
+}
 
 function bestOption<Aed extends AedSite>(volunteer: Selected, lastLegs: readonly LastLeg<Aed>[]): AedOption<Aed>[] {
   let best: AedOption<Aed> | undefined;
-  for (const [aed, toVictimM] of lastLegs) {
-    // Both differences are at most the distance between them, so this spares most of the trigonometry.
-    const northM = (aed.lat - volunteer.position.lat) * METRES_PER_DEGREE_NORTH;
-    if (Math.max(Math.abs(northM), Math.abs(toVictimM - volunteer.distanceM)) > AED_REACH_M + 1) continue;
-    const toAedM = distanceM(volunteer.position, aed);
+  for (const leg of lastLegs) {
+    const { aed, toVictimM } = leg;
+    // Each of these is a bound that needs no trigonometry, and together they spare most of it.
+    const northM = Math.abs(leg.lat - volunteer.position.lat) * METRES_PER_DEGREE_NORTH;
+    const leastM = Math.max(northM, Math.abs(toVictimM - volunteer.distanceM)) - 1;
+    if (leastM > AED_REACH_M || (best && leastM + toVictimM > best.pathM)) continue;
+    const toAedM = distanceM(volunteer.position, leg);
     if (toAedM > AED_REACH_M || toAedM >= volunteer.distanceM) continue;
     if (!best || toAedM + toVictimM < best.pathM) best = { volunteer, aed, pathM: toAedM + toVictimM };
   }
@@ -48,7 +53,12 @@ export function offerAeds<Aed extends AedSite>(
   { victim, requiredCpr, aedsStillNeeded, cprAccepted }: TaskNeeds
 ): Map<string, Aed> {
   if (aedsStillNeeded <= 0) return new Map();
-  const lastLegs = openAeds.map((aed): LastLeg<Aed> => [aed, distanceM(aed, victim)]);
+  const lastLegs = openAeds.map((aed): LastLeg<Aed> => ({
+    lat: aed.lat,
+    lng: aed.lng,
+    aed,
+    toVictimM: distanceM(aed, victim),
+  }));
   const optionsOf = (volunteers: readonly Selected[]): AedOption<Aed>[] =>
     volunteers.flatMap((volunteer) => bestOption(volunteer, lastLegs));
   const delaysFirstCpr = ({ volunteer, pathM }: AedOption<Aed>): boolean =>

@@ -2,20 +2,14 @@ import { EventEmitter } from 'node:events';
 
 import { type Moment, momentAt } from '@cpr-alert/core';
 import { sql } from 'kysely';
-import PQueue from 'p-queue';
 
 import { type Clock } from '@/clock';
 import { type Roster } from '@/roster/roster';
 
 import { connectThrough, type Database } from './database';
-import { storeOverloaded } from './dialect';
 import { prepared } from './prepared';
 import { type Db, type Tables } from './schema';
-
-const LONGEST_QUEUE_WAIT_MS = 10_000;
-
-/** Of the writes that wait on this node, the control room's go first, and then those that send its alarms. */
-const PRIORITY = { controlRoom: 2, dispatch: 1, routine: 0 } as const;
+import { type Rank, WriteQueue } from './write-queue';
 
 /** One write, holding the lock. It awaits nothing but its own queries. */
 export interface Write {
@@ -25,13 +19,13 @@ export interface Write {
   readonly moment: Moment;
   /** Holds everything committed before this write, and nothing of this write. */
   readonly roster: Roster;
-  /** Gives the first of `count` ids, which commit in order. The commit wakes every node's sender and long polls. */
+  /** Gives the first of `count` ids, which commit in order. The commit is announced to every node. */
   takeMessageIds(count: number): number;
 }
 
 interface StoreEvents {
-  /** A write with messages has committed, on any node. */
-  messages: [];
+  /** A write with messages has committed. */
+  messages: [by: 'thisNode' | 'anotherNode'];
   /** The database may have gone back in time, so cursors into it are void. */
   reloaded: [];
 }
@@ -42,7 +36,7 @@ const storeLastMessageId = prepared((db, lastMessageId: number) => db.updateTabl
 
 /** Runs every write on volunteers, alarms and messages, one at a time across all nodes. */
 export class Store extends EventEmitter<StoreEvents> {
-  readonly #queue = new PQueue({ concurrency: 1 });
+  readonly #queue = new WriteQueue<Write>((work) => this.#transact(work));
   readonly #writer: Db;
   readonly #stopListening: () => Promise<void>;
   #incarnation: string | undefined;
@@ -62,7 +56,7 @@ export class Store extends EventEmitter<StoreEvents> {
   ) {
     super();
     this.#writer = database.dialect.writer ? connectThrough(database.dialect.writer) : database.db;
-    this.#stopListening = database.dialect.listen(() => this.emit('messages'));
+    this.#stopListening = database.dialect.listen(() => this.emit('messages', 'anotherNode'));
   }
 
   moment(): Moment {
@@ -70,15 +64,12 @@ export class Store extends EventEmitter<StoreEvents> {
   }
 
   /** Resolves once the work is committed. Only routine work is refused for having waited too long. */
-  write<Result>(work: (write: Write) => Promise<Result>, rank: keyof typeof PRIORITY = 'routine'): Promise<Result> {
-    const giveUpAt = rank === 'routine' ? performance.now() + LONGEST_QUEUE_WAIT_MS : Infinity;
-    const start = (): Promise<Result> =>
-      performance.now() > giveUpAt ? Promise.reject(storeOverloaded()) : this.#transact(work);
-    return this.#queue.add(start, { priority: PRIORITY[rank] });
+  write<Result>(work: (write: Write) => Promise<Result>, rank: Rank = 'routine'): Promise<Result> {
+    return this.#queue.add(work, rank);
   }
 
   async close(): Promise<void> {
-    await this.#queue.onIdle();
+    await this.#queue.idle();
     await this.#stopListening();
     await Promise.all([this.#writer.destroy(), this.database.db.destroy()]);
   }
@@ -88,7 +79,11 @@ export class Store extends EventEmitter<StoreEvents> {
 
     const result = await this.#writer.transaction().execute(async (db) => {
       const { revision, lastMessageId } = await this.#lockAndCatchUp(db);
-      const takeMessageIds = (count: number): number => lastMessageId + (messageCount += count) - count + 1;
+      const takeMessageIds = (count: number): number => {
+        const firstId = lastMessageId + messageCount + 1;
+        messageCount += count;
+        return firstId;
+      };
       const outcome = await work({ db, revision, moment: this.moment(), roster: this.roster, takeMessageIds });
       if (messageCount > 0) {
         await storeLastMessageId(db, lastMessageId + messageCount);
@@ -97,7 +92,7 @@ export class Store extends EventEmitter<StoreEvents> {
       return outcome;
     });
 
-    if (messageCount > 0) this.emit('messages');
+    if (messageCount > 0) this.emit('messages', 'thisNode');
     return result;
   }
 

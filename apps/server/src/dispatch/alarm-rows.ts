@@ -12,6 +12,7 @@ import {
 import { LRUCache } from 'lru-cache';
 
 import { insertRows } from '@/db/insert-rows';
+import { prepared } from '@/db/prepared';
 import { type Db, type Tables, toFlag } from '@/db/schema';
 import { HttpError } from '@/http/errors';
 
@@ -27,8 +28,8 @@ export interface AlarmRecord {
 type AlarmRow = Tables['alarms'];
 type RecipientRow = Tables['recipients'];
 
-/** What this node last wrote, by version. It spares each answer from reading back a thousand recipients. */
-const written = new LRUCache<string, AlarmRecord>({ max: 32 });
+/** What this node last saw under the lock, by version. It spares each answer from reading back a thousand recipients. */
+const byVersion = new LRUCache<string, AlarmRecord>({ max: 32 });
 
 export function unknownAlarm(): HttpError {
   return new HttpError(404, 'unknown_alarm', 'There is no such alarm.');
@@ -70,18 +71,21 @@ export function toRecord(row: AlarmRow, recipients: readonly RecipientRow[], aed
   };
 }
 
+const alarmsWith = prepared((db, id: string) => db.selectFrom('alarms').selectAll().where('id', '=', id));
+
 export async function loadAlarm(db: Db, id: string): Promise<AlarmRecord> {
-  const row = await db.selectFrom('alarms').selectAll().where('id', '=', id).executeTakeFirstOrThrow(unknownAlarm);
-  const known = written.get(row.version ?? '');
+  const [row] = await alarmsWith(db, id);
+  if (!row) throw unknownAlarm();
+  const known = byVersion.get(row.version ?? '');
   if (known) return known;
 
   const recipients = await db.selectFrom('recipients').selectAll().where('alarmId', '=', id).execute();
   const offered = await db.selectFrom('offeredAeds').select('aed').where('alarmId', '=', id).execute();
-  return toRecord(
-    row,
-    recipients,
-    offered.map(({ aed }) => aed)
-  );
+  const aeds = offered.map(({ aed }) => aed);
+  const record = toRecord(row, recipients, aeds);
+  // Without the lock, the three reads may be of different versions.
+  if (db.isTransaction && row.version) byVersion.set(row.version, record);
+  return record;
 }
 
 /** The same transaction must bring the alarm's other rows in line with `record`. */
@@ -107,7 +111,7 @@ export async function writeAlarm(db: Db, record: AlarmRecord): Promise<void> {
     version: randomUUID(),
   };
   await insertRows(db, 'alarms', [row], { key: ['id'] });
-  written.set(row.version, record);
+  byVersion.set(row.version, record);
 }
 
 export async function replaceOfferedAeds(db: Db, alarmId: string, aeds: readonly Aed[]): Promise<void> {
@@ -116,7 +120,12 @@ export async function replaceOfferedAeds(db: Db, alarmId: string, aeds: readonly
   await insertRows(db, 'offeredAeds', rows);
 }
 
-export async function writeRecipients(db: Db, alarm: Alarm, recipients: readonly Recipient[]): Promise<void> {
+export async function writeRecipients(
+  db: Db,
+  alarm: Alarm,
+  recipients: readonly Recipient[],
+  { areNew }: { areNew: boolean }
+): Promise<void> {
   const rows = recipients.map((recipient) => toRecipientRow(alarm, recipient));
-  await insertRows(db, 'recipients', rows, { key: ['alarmId', 'volunteerId'] });
+  await insertRows(db, 'recipients', rows, areNew ? undefined : { key: ['alarmId', 'volunteerId'] });
 }

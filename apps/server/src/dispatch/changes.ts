@@ -55,12 +55,14 @@ export async function saveChange(write: Write, before: Alarm | null, record: Ala
   const changed = alarm.recipients.filter(
     (recipient) => !untouched.has(recipient) || busyChanged.has(recipient.volunteerId)
   );
+  if (changed.length === 0 && alarm.state === before?.state && alarm.round === before.round) return;
+
   const aedsChanged = alarm.round !== before?.round || alarm.state === 'closed';
   const aeds = aedsChanged ? aedsOnOffer(record) : record.aeds;
 
   await writeAlarm(write.db, { ...record, aeds });
   if (aedsChanged) await replaceOfferedAeds(write.db, alarm.id, aeds);
-  await writeRecipients(write.db, alarm, changed);
+  await writeRecipients(write.db, alarm, changed, { areNew: before === null });
   for (const volunteerId of busyChanged) await stampVolunteer(write, volunteerId);
   await enqueue(write, composeMessages(write, alarm, noticesBetween(before, alarm, write.moment.now)));
 }

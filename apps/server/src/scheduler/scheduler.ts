@@ -40,7 +40,11 @@ export class Scheduler {
 
   start(): void {
     this.#timer = setInterval(() => this.#wake(...(Object.keys(this.#jobs) as JobName[])), TICK_MS);
-    this.services.store.on('messages', () => this.#wake('polls', 'dispatch'));
+    this.services.store.on('messages', (by) => {
+      this.#wake('polls');
+      // The node that wrote them sends them. What it leaves, the others find on their next tick.
+      if (by === 'thisNode') this.#wake('dispatch');
+    });
     this.services.store.on('reloaded', () => this.services.longPolls.forgetCursor());
     this.#wake('dispatch');
   }

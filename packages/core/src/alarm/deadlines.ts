@@ -54,8 +54,10 @@ export function advanceAlarm(alarm: Alarm, now: Instant): Alarm {
 
 /** A phone that has shown its alarm needs no SMS. Once the SMS has gone, the call follows all the same. */
 export function confirmShown(alarm: Alarm, roundByVolunteer: ReadonlyMap<string, number>): Alarm {
-  const wasShown = ({ volunteerId, round, channel }: Recipient): boolean =>
-    channel === 'push' && roundByVolunteer.get(volunteerId) === round;
+  const wasShown = (recipient: Recipient): boolean =>
+    isPending(recipient) &&
+    recipient.channel === 'push' &&
+    roundByVolunteer.get(recipient.volunteerId) === recipient.round;
   return updateRecipients(alarm, wasShown, { followUpAt: null });
 }
 

@@ -47,7 +47,7 @@ export async function createAlarmTables({ schema }: Kysely<unknown>, dialect: St
 
   await schema
     .createTable('recipients')
-    .addColumn('alarmId', 'text', (column) => column.notNull().references('alarms.id'))
+    .addColumn('alarmId', 'text', required)
     .addColumn('volunteerId', 'text', required)
     .addColumn('round', 'integer', required)
     .addColumn('locatedBy', 'text', required)

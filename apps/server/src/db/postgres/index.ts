@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { type Dialect, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, sql } from 'kysely';
 
 import { type StoreDialect } from '../dialect';
@@ -17,14 +19,16 @@ function pooled(connectionString: string, connections: number): Dialect {
 }
 
 export function postgresDialect(connectionString: string): StoreDialect {
+  const thisNode = randomUUID();
+  const announcement = sql`notify ${sql.id(CHANNEL)}, ${sql.lit(thisNode)}`;
   return {
     kysely: pooled(connectionString, READERS),
     writer: pooled(connectionString, 1),
     bytesType: 'bytea',
     incarnation: sql`pg_postmaster_start_time()::text`,
     clustered: (table) => table,
-    announce: async (transaction) => void (await sql`notify ${sql.id(CHANNEL)}`.execute(transaction)),
-    listen: (onAnnouncement) => listen(connectionString, CHANNEL, onAnnouncement),
+    announce: async (transaction) => void (await announcement.execute(transaction)),
+    listen: (onAnnouncement) => listen(connectionString, CHANNEL, (node) => node !== thisNode && onAnnouncement()),
     tidy: () => Promise.resolve(),
     scrub: () => Promise.resolve(),
   };
