@@ -97,8 +97,8 @@ export interface Tables extends ImportedTables {
     closeReason: CloseReason | null;
     latestRound: number;
     leftOut: Json;
-    /** Random, and new with every change to the alarm or its recipients. Null says that no node's copy is current. */
-    version: string | null;
+    /** The latest versions, newest first, from which a node can bring its copy up to date. */
+    versions: Json;
     /** The next deadline; null once closed. */
     dueAt: Instant | null;
     firstArrivalAt: Instant | null;
@@ -127,6 +127,8 @@ export interface Tables extends ImportedTables {
     arrivedAt: Instant | null;
     /** Accepted and not closed. A unique index allows one such row per volunteer. */
     engaged: Flag;
+    /** The alarm's version that last changed this row. */
+    version: number;
   };
 
   /** Messages still to be handed to the Notifier. */

@@ -6,7 +6,7 @@ import { toHttpError } from '@/http/error-handler';
 import { sendPage } from '@/http/page';
 import { type Services } from '@/services';
 
-import { unknownAlarm } from './alarm-rows';
+import { unknownAlarm } from './alarm-store';
 import { answerUrl, holderOf, type LinkHolder } from './answer-link';
 import { answerPage, noticePage } from './answer-page';
 import { applyAnswer } from './answers';

@@ -10,7 +10,7 @@ import {
 import { type Write } from '@/db/store';
 import { type Services } from '@/services';
 
-import { unknownAlarm } from './alarm-rows';
+import { unknownAlarm } from './alarm-store';
 import { toCall } from './calls';
 import { changeAlarm } from './changes';
 

@@ -13,7 +13,8 @@ import {
 
 import { type Write } from '@/db/store';
 
-import { type AlarmRecord, unknownAlarm } from './alarm-rows';
+import { type AlarmRecord } from './alarm-rows';
+import { unknownAlarm } from './alarm-store';
 
 type Viewpoint = Pick<Write, 'roster' | 'moment'>;
 

@@ -15,7 +15,8 @@ import { enqueue } from '@/outbox/enqueue';
 import { stampVolunteer } from '@/roster/stamps';
 import { type Services } from '@/services';
 
-import { type AlarmRecord, loadAlarm, replaceOfferedAeds, writeAlarm, writeRecipients } from './alarm-rows';
+import { type AlarmRecord } from './alarm-rows';
+import { loadAlarm, storeAlarm, type StoredAlarm } from './alarm-store';
 import { composeMessages } from './messages';
 
 export function lookAround(
@@ -42,8 +43,9 @@ function aedsOnOffer({ alarm, aeds }: AlarmRecord): Aed[] {
   return [...new Set(alarm.recipients.map(({ aedId }) => aedId))].flatMap((id) => (id && byId.get(id)) || []);
 }
 
-/** Stores the step from `before` to `record.alarm`, with the messages and roster changes that follow from it. */
-export async function saveChange(write: Write, before: Alarm | null, record: AlarmRecord): Promise<void> {
+/** Stores the step from `stored` to `record`, with the messages and roster changes that follow from it. */
+export async function saveChange(write: Write, stored: StoredAlarm | null, record: AlarmRecord): Promise<void> {
+  const before = stored?.alarm ?? null;
   const { alarm } = record;
   const wasEngaged = engagedIds(before);
   const nowEngaged = engagedIds(alarm);
@@ -52,17 +54,14 @@ export async function saveChange(write: Write, before: Alarm | null, record: Ala
     ...nowEngaged.filter((id) => !wasEngaged.includes(id)),
   ]);
   const untouched = new Set(before?.recipients);
-  const changed = alarm.recipients.filter(
+  const changedRecipients = alarm.recipients.filter(
     (recipient) => !untouched.has(recipient) || busyChanged.has(recipient.volunteerId)
   );
-  if (changed.length === 0 && alarm.state === before?.state && alarm.round === before.round) return;
+  if (changedRecipients.length === 0 && alarm.state === before?.state && alarm.round === before.round) return;
 
-  const aedsChanged = alarm.round !== before?.round || alarm.state === 'closed';
-  const aeds = aedsChanged ? aedsOnOffer(record) : record.aeds;
-
-  await writeAlarm(write.db, { ...record, aeds });
-  if (aedsChanged) await replaceOfferedAeds(write.db, alarm.id, aeds);
-  await writeRecipients(write.db, alarm, changed, { areNew: before === null });
+  const changesAeds = alarm.round !== before?.round || (alarm.state === 'closed' && before.state !== 'closed');
+  const aeds = changesAeds ? aedsOnOffer(record) : record.aeds;
+  await storeAlarm(write.db, stored, { record: { ...record, aeds }, changedRecipients, changesAeds });
   for (const volunteerId of busyChanged) await stampVolunteer(write, volunteerId);
   await enqueue(write, composeMessages(write, alarm, noticesBetween(before, alarm, write.moment.now)));
 }
@@ -85,6 +84,6 @@ export async function changeAlarm(
   });
 
   const record = { ...stored, alarm, aeds };
-  await saveChange(write, stored.alarm, record);
+  await saveChange(write, stored, record);
   return record;
 }

@@ -3,7 +3,7 @@ import { type Alarm, alarmInputSchema, closeAlarm, endInputSchema, reportSchema 
 import { type Api, idParams, sentAsBuilt } from '@/http/api';
 import { type Services } from '@/services';
 
-import { loadAlarm } from './alarm-rows';
+import { loadAlarm } from './alarm-store';
 import { changeAlarm } from './changes';
 import { raiseAlarm } from './raise';
 import { toReport } from './report';

@@ -5,7 +5,8 @@ import { HttpError } from '@/http/errors';
 import { type Services } from '@/services';
 
 import { newAlarmId } from './alarm-id';
-import { type AlarmRecord, loadAlarm } from './alarm-rows';
+import { type AlarmRecord } from './alarm-rows';
+import { loadAlarm } from './alarm-store';
 import { lookAround, saveChange } from './changes';
 
 const INCIDENT_FIELDS = ['victimLat', 'victimLng', 'victimAddressText', 'requiredCpr', 'requiredAed'] as const;

@@ -7,7 +7,8 @@ import { type Db, type Tables } from '@/db/schema';
 import { type Services } from '@/services';
 
 import { lastAlarmIdAt } from './alarm-id';
-import { toRecord, unknownAlarm } from './alarm-rows';
+import { toRecord } from './alarm-rows';
+import { unknownAlarm } from './alarm-store';
 import { toCall } from './calls';
 
 const TIMELINE_LENGTH = 200;
@@ -62,7 +63,7 @@ async function toCalls({ db, roster, store }: Services, rows: readonly CallRow[]
   return rows.map((row) => {
     const { id, volunteerId, aed } = row;
     const others = coming.get(id)?.filter((other) => other.volunteerId !== volunteerId) ?? [];
-    return { volunteerId, call: toCall(toRecord(row, [row, ...others], aed ? [aed] : []), volunteerId, viewpoint) };
+    return { volunteerId, call: toCall(toRecord(row, [row, ...others], aed ? [{ aed }] : []), volunteerId, viewpoint) };
   });
 }
 

@@ -4,6 +4,7 @@ import { forgetAttempts } from '@/auth/codes';
 import { type Db, type Tables } from '@/db/schema';
 import { eraseSlot, writeSlot } from '@/db/slots';
 import { type Write } from '@/db/store';
+import { outdateCopies } from '@/dispatch/alarm-store';
 import { leaveAlarms } from '@/dispatch/answers';
 import { stampVolunteer } from '@/roster/stamps';
 import { type Services } from '@/services';
@@ -71,7 +72,7 @@ async function anonymiseCalls({ db }: Write, volunteerId: string): Promise<void>
     .where('volunteerId', '=', volunteerId)
     .execute();
   for (const { alarmId, distanceM } of calls) {
-    await db.updateTable('alarms').set({ version: null }).where('id', '=', alarmId).execute();
+    await outdateCopies(db, alarmId);
     await db
       .updateTable('recipients')
       .set({ volunteerId: randomUUID(), aedId: null, distanceM: BLUR_M * Math.max(1, Math.ceil(distanceM / BLUR_M)) })

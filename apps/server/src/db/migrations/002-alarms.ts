@@ -31,7 +31,7 @@ export async function createAlarmTables({ schema }: Kysely<unknown>, dialect: St
     .addColumn('dueAt', 'bigint')
     .addColumn('firstArrivalAt', 'bigint')
     .addColumn('region', 'text')
-    .addColumn('version', 'text')
+    .addColumn('versions', 'text', required)
     .execute();
   await schema.createIndex('alarmsByDueTime').on('alarms').column('dueAt').execute();
   await schema.createIndex('alarmsByRegion').on('alarms').columns(['region', 'createdAt', 'firstArrivalAt']).execute();
@@ -64,6 +64,7 @@ export async function createAlarmTables({ schema }: Kysely<unknown>, dialect: St
     .addColumn('respondedAt', 'bigint')
     .addColumn('arrivedAt', 'bigint')
     .addColumn('engaged', 'smallint', required)
+    .addColumn('version', 'bigint', required)
     .addPrimaryKeyConstraint('recipientsKey', ['alarmId', 'volunteerId'])
     .$call(dialect.clustered)
     .execute();

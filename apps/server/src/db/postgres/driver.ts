@@ -60,6 +60,8 @@ class PipelinedConnection implements DatabaseConnection {
 }
 
 export class PipelinedDriver implements Driver {
+  readonly #connections = new WeakMap<pg.PoolClient, PipelinedConnection>();
+
   constructor(private readonly pool: pg.Pool) {}
 
   init(): Promise<void> {
@@ -68,7 +70,9 @@ export class PipelinedDriver implements Driver {
 
   async acquireConnection(): Promise<PipelinedConnection> {
     const client = await this.pool.connect().catch((error: unknown) => Promise.reject(markStoreFailure(error)));
-    return new PipelinedConnection(client);
+    const connection = this.#connections.get(client) ?? new PipelinedConnection(client);
+    this.#connections.set(client, connection);
+    return connection;
   }
 
   async beginTransaction(connection: PipelinedConnection): Promise<void> {
