@@ -56,7 +56,17 @@ export default defineConfig([
     files: ['packages/core/src/**/*.ts', 'apps/server/src/**/*.ts'],
     ignores: TESTS,
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
-    rules: { '@typescript-eslint/no-floating-promises': 'error', '@typescript-eslint/no-misused-promises': 'error' },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^num\\w+Rows$/]',
+          message: 'The PostgreSQL driver counts no rows. Use returning.',
+        },
+      ],
+    },
   },
   {
     files: ['packages/core/src/**/*.ts'],

@@ -12,6 +12,7 @@ const TRUNCATE_ATTEMPTS = 50;
 
 export class WriteAheadLog {
   #checkpointer: Worker | undefined;
+  #copying: Promise<unknown> = Promise.resolve();
   #owesTruncation = false;
 
   constructor(private readonly file: string) {}
@@ -21,7 +22,8 @@ export class WriteAheadLog {
     if (this.file === IN_MEMORY) return;
     this.#checkpointer ??= new Worker(new URL('checkpointer.js', import.meta.url), { workerData: this.file });
     this.#checkpointer.postMessage(null);
-    await once(this.#checkpointer, 'message').catch((error: unknown) => {
+    this.#copying = once(this.#checkpointer, 'message');
+    await this.#copying.catch((error: unknown) => {
       this.#checkpointer = undefined;
       throw error;
     });
@@ -30,7 +32,11 @@ export class WriteAheadLog {
 
   /** Old versions of erased pages stay in the log until this. If a backup is reading it, a checkpoint does it later. */
   async truncate(db: Db): Promise<void> {
-    for (let attempt = 0; attempt < TRUNCATE_ATTEMPTS && !(await this.#tryToTruncate(db)); attempt++) await pause(5);
+    for (let attempt = 0; attempt < TRUNCATE_ATTEMPTS; attempt++) {
+      await Promise.allSettled([this.#copying]);
+      if (await this.#tryToTruncate(db)) return;
+      await pause(5);
+    }
   }
 
   close(): void {
