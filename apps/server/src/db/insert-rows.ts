@@ -1,7 +1,7 @@
-import { type CompiledQuery, type Insertable, type InsertObject } from 'kysely';
+import { type Insertable, type InsertObject } from 'kysely';
 
 import { chunks } from './chunks';
-import { compiledOnce } from './prepared';
+import { statementCache } from './prepared';
 import { type Db, type Tables } from './schema';
 import { takeIncoming } from './upsert';
 
@@ -13,9 +13,9 @@ interface Upsert<Table extends keyof Tables> {
   readonly keep?: readonly Column<Table>[];
 }
 
-const statements = compiledOnce<CompiledQuery>();
+const statementFor = statementCache();
 
-/** Inserts any number of rows, which all have the columns of the first. Building the statement would cost the most. */
+/** Inserts any number of rows, all with the columns of the first, through statements that are built only once. */
 export async function insertRows<Table extends keyof Tables>(
   db: Db,
   table: Table,
@@ -24,16 +24,16 @@ export async function insertRows<Table extends keyof Tables>(
 ): Promise<void> {
   for (const chunk of chunks(rows as readonly Record<string, unknown>[])) {
     const columns = Object.keys(chunk[0]);
-    const query = statements(db, JSON.stringify([table, columns, upsert, chunk.length]), () => {
+    const statement = statementFor(db, JSON.stringify([table, columns, upsert, chunk.length]), () => {
       const blank = Object.fromEntries(columns.map((column) => [column, null]));
       const insert = db.insertInto(table).values(chunk.map(() => blank as InsertObject<Tables, Table>));
-      if (!upsert) return insert.compile();
+      if (!upsert) return insert;
       const incoming = takeIncoming(blank, [...upsert.key, ...(upsert.keep ?? [])]);
-      return insert.onConflict((conflict) => conflict.columns(upsert.key).doUpdateSet(incoming as never)).compile();
+      return insert.onConflict((conflict) => conflict.columns(upsert.key).doUpdateSet(incoming as never));
     });
 
     const parameters: unknown[] = [];
     for (const row of chunk) for (const column of columns) parameters.push(row[column]);
-    await db.executeQuery({ ...query, parameters });
+    await db.executeQuery({ ...statement, parameters });
   }
 }

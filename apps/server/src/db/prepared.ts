@@ -5,22 +5,31 @@ import { type Db } from './schema';
 type Value = string | number;
 type Argument = Value | readonly Value[];
 
-/** A compiled query, and for each of its parameters the place among the arguments that fills it, or -1. */
-interface Statement<Row> {
-  readonly query: CompiledQuery<Row>;
-  readonly places: readonly number[];
+/** A query that is run again and again. Its name lets the database keep the plan. */
+export interface Statement<Row = unknown> extends CompiledQuery<Row> {
+  readonly name: string;
 }
 
-/** Keeps what `make` gives, apart for each database, as their SQL differs. */
-export function compiledOnce<Made>(): (db: Db, key: string, make: () => Made) => Made {
-  const byDatabase = new WeakMap<DialectAdapter, Map<string, Made>>();
-  return (db, key, make) => {
+let statementCount = 0;
+
+/** Compiles each shape of a query once, and apart for each database, as their SQL differs. */
+export function statementCache<Row>(): (db: Db, shape: string, build: () => Compilable<Row>) => Statement<Row> {
+  const byDatabase = new WeakMap<DialectAdapter, Map<string, Statement<Row>>>();
+  return (db, shape, build) => {
     const { adapter } = db.getExecutor();
-    const byKey = byDatabase.get(adapter) ?? new Map<string, Made>();
-    const made = byKey.get(key) ?? make();
-    byDatabase.set(adapter, byKey.set(key, made));
-    return made;
+    const byShape = byDatabase.get(adapter) ?? new Map<string, Statement<Row>>();
+    const statement = byShape.get(shape) ?? { ...build().compile(), name: `s${statementCount++}` };
+    byDatabase.set(adapter, byShape.set(shape, statement));
+    return statement;
   };
+}
+
+const PLACEHOLDER = '\0';
+
+function placeholdersFor<Args extends Argument[]>(args: Args): Args {
+  let place = 0;
+  const next = (): string => PLACEHOLDER + place++;
+  return args.map((argument) => (Array.isArray(argument) ? argument.map(next) : next())) as Args;
 }
 
 /**
@@ -30,21 +39,15 @@ export function compiledOnce<Made>(): (db: Db, key: string, make: () => Made) =>
 export function prepared<Args extends Argument[], Row>(
   build: (db: Db, ...args: Args) => Compilable<Row>
 ): (db: Db, ...args: Args) => Promise<Row[]> {
-  const statements = compiledOnce<Statement<Row>>();
-
-  function compile(db: Db, args: Args): Statement<Row> {
-    const placeholders: unknown[] = [];
-    const placeholder = (): unknown => (placeholders[placeholders.length] = `\0argument ${placeholders.length}`);
-    const standIns = args.map((argument) => (Array.isArray(argument) ? argument.map(placeholder) : placeholder()));
-    const query = build(db, ...(standIns as Args)).compile();
-    return { query, places: query.parameters.map((parameter) => placeholders.indexOf(parameter)) };
-  }
+  const statementFor = statementCache<Row>();
 
   return async (db, ...args) => {
     const lengths = args.map((argument) => (Array.isArray(argument) ? argument.length : 1));
-    const { query, places } = statements(db, lengths.join(), () => compile(db, args));
+    const statement = statementFor(db, lengths.join(), () => build(db, ...placeholdersFor(args)));
     const values = ([] as Value[]).concat(...args);
-    const parameters = places.map((place, index) => (place < 0 ? query.parameters[index] : values[place]));
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    const parameters = statement.parameters.map((value) =>
+      typeof value === 'string' && value[0] === PLACEHOLDER ? values[Number(value.slice(1))] : value
+    );
+    return (await db.executeQuery<Row>({ ...statement, parameters })).rows;
   };
 }

@@ -7,6 +7,7 @@ import {
   stopFollowUps,
 } from '@cpr-alert/core';
 
+import { prepared } from '@/db/prepared';
 import { type Write } from '@/db/store';
 import { type Services } from '@/services';
 
@@ -25,14 +26,12 @@ export interface AnswerOutcome {
   readonly refused: boolean;
 }
 
+const pendingOffers = prepared((db, volunteerId: string) =>
+  db.selectFrom('recipients').select('alarmId').where('volunteerId', '=', volunteerId).where('response', '=', 'none')
+);
+
 async function pendingAlarmIds({ db }: Write, volunteerId: string): Promise<string[]> {
-  const offers = await db
-    .selectFrom('recipients')
-    .select('alarmId')
-    .where('volunteerId', '=', volunteerId)
-    .where('response', '=', 'none')
-    .execute();
-  return offers.map(({ alarmId }) => alarmId);
+  return (await pendingOffers(db, volunteerId)).map(({ alarmId }) => alarmId);
 }
 
 export async function applyAnswer(services: Services, write: Write, answer: Answer): Promise<AnswerOutcome> {

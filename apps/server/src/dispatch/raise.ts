@@ -1,5 +1,6 @@
 import { type AlarmInput, openAlarm } from '@cpr-alert/core';
 
+import { prepared } from '@/db/prepared';
 import { type Write } from '@/db/store';
 import { HttpError } from '@/http/errors';
 import { type Services } from '@/services';
@@ -11,13 +12,16 @@ import { lookAround, saveChange } from './changes';
 
 const INCIDENT_FIELDS = ['victimLat', 'victimLng', 'victimAddressText', 'requiredCpr', 'requiredAed'] as const;
 
-/** A control room may repeat a request that it got no reply to, but must not think that it has corrected one. */
-async function findRepeat({ db }: Write, input: AlarmInput): Promise<AlarmRecord | null> {
-  const known = await db
+const alarmsFor = prepared((db, incidentId: string) =>
+  db
     .selectFrom('alarms')
     .select(['id', ...INCIDENT_FIELDS])
-    .where('incidentId', '=', input.incidentId)
-    .executeTakeFirst();
+    .where('incidentId', '=', incidentId)
+);
+
+/** A control room may repeat a request that it got no reply to, but must not think that it has corrected one. */
+async function findRepeat({ db }: Write, input: AlarmInput): Promise<AlarmRecord | null> {
+  const [known] = await alarmsFor(db, input.incidentId);
   if (!known) return null;
 
   const differing = INCIDENT_FIELDS.filter((field) => known[field] !== input[field]);

@@ -94,33 +94,26 @@ export async function findDue(db: Db, moment: Moment): Promise<DueMessages> {
   return due;
 }
 
+const remove = prepared((db, ids: readonly number[]) => db.deleteFrom('outbox').where('id', 'in', ids));
+const postpone = prepared((db, ids: readonly number[], dueAt: Instant) =>
+  db.updateTable('outbox').set({ dueAt }).where('id', 'in', ids)
+);
+const postponeIfDue = prepared((db, ids: readonly number[], now: Instant, dueAt: Instant) =>
+  db.updateTable('outbox').set({ dueAt }).where('id', 'in', ids).where('dueAt', '<=', now).returning('id')
+);
+
 export async function removeMessages({ db }: Write, ids: readonly number[]): Promise<void> {
-  for (const chunk of chunks(ids)) await db.deleteFrom('outbox').where('id', 'in', chunk).execute();
+  for (const chunk of chunks(ids)) await remove(db, chunk);
 }
 
 export async function retryLater({ db, moment }: Write, ids: readonly number[]): Promise<void> {
-  for (const chunk of chunks(ids)) {
-    await db
-      .updateTable('outbox')
-      .set({ dueAt: moment.now + RETRY_MS })
-      .where('id', 'in', chunk)
-      .execute();
-  }
+  for (const chunk of chunks(ids)) await postpone(db, chunk, moment.now + RETRY_MS);
 }
 
 /** Leases to this node those of the messages that no other node has taken meanwhile. */
 export async function lease({ db, moment }: Write, messages: readonly Claimed[]): Promise<Claimed[]> {
   if (messages.length === 0) return [];
-  const leased = await db
-    .updateTable('outbox')
-    .set({ dueAt: moment.now + LEASE_MS })
-    .where(
-      'id',
-      'in',
-      messages.map(({ id }) => id)
-    )
-    .where('dueAt', '<=', moment.now)
-    .returning('id')
-    .execute();
+  const ids = messages.map(({ id }) => id);
+  const leased = await postponeIfDue(db, ids, moment.now, moment.now + LEASE_MS);
   return messages.filter((message) => leased.some(({ id }) => id === message.id));
 }

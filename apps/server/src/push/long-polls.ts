@@ -1,5 +1,6 @@
 import { type NoticeKind } from '@cpr-alert/core';
 
+import { prepared } from '@/db/prepared';
 import { type Db } from '@/db/schema';
 
 export interface Watch {
@@ -7,6 +8,10 @@ export interface Watch {
   readonly done: Promise<NoticeKind | undefined>;
   end(): void;
 }
+
+const pushesAfter = prepared((db, id: number) =>
+  db.selectFrom('pushes').select(['id', 'volunteerId', 'kind']).where('id', '>', id).orderBy('id')
+);
 
 /** The polls that this node is holding. It learns of new pushes from the table, so it hears those of every node. */
 export class LongPolls {
@@ -33,13 +38,7 @@ export class LongPolls {
 
   /** Ids ascend with distance within an alarm, so the nearest volunteer is woken first. */
   async wakeForNewPushes(): Promise<void> {
-    const pushes = await this.db
-      .selectFrom('pushes')
-      .select(['id', 'volunteerId', 'kind'])
-      .where('id', '>', this.#lastSeenId)
-      .orderBy('id')
-      .execute();
-    for (const { id, volunteerId, kind } of pushes) {
+    for (const { id, volunteerId, kind } of await pushesAfter(this.db, this.#lastSeenId)) {
       if (id <= this.#lastSeenId) continue;
       this.#lastSeenId = id;
       for (const end of this.#waiting.get(volunteerId) ?? []) end(kind);

@@ -2,6 +2,7 @@ import { type AvailabilityBlock, type Fix, standingOf } from '@cpr-alert/core';
 
 import { chunks } from '@/db/chunks';
 import { insertRows } from '@/db/insert-rows';
+import { prepared } from '@/db/prepared';
 import { type Write } from '@/db/store';
 import { parseDetails } from '@/volunteers/details';
 
@@ -9,9 +10,8 @@ import { encodeFacts } from './facts';
 
 const NO_FIX = { fixLat: null, fixLng: null, fixAt: null };
 
-/** Rewrites a volunteer's roster row from their own tables. Every write that could affect selection ends with this. */
-export async function stampVolunteer({ db, revision }: Write, volunteerId: string): Promise<void> {
-  const volunteer = await db
+const sourcesOfFacts = prepared((db, volunteerId: string) =>
+  db
     .selectFrom('volunteers')
     .innerJoin('slots', 'slots.id', 'detailsSlot')
     .leftJoin('devices', 'devices.volunteerId', 'volunteers.id')
@@ -21,7 +21,11 @@ export async function stampVolunteer({ db, revision }: Write, volunteerId: strin
     .select(['content', 'cprCertDate', 'pausedUntil', 'availableNow', 'blocks'])
     .select(['locationMode', 'notificationsAllowed', 'engaged'])
     .where('volunteers.id', '=', volunteerId)
-    .executeTakeFirst();
+);
+
+/** Rewrites a volunteer's roster row from their own tables. Every write that could affect selection ends with this. */
+export async function stampVolunteer({ db, revision }: Write, volunteerId: string): Promise<void> {
+  const [volunteer] = await sourcesOfFacts(db, volunteerId);
 
   const facts = volunteer && {
     ...standingOf({

@@ -6,7 +6,7 @@ const RELISTEN_MS = 1000;
 const LONGEST_SILENCE_MS = 6000;
 
 /**
- * Each statement is planned once, as loops over indexes, which is how SQLite runs it too. Statistics would mislead:
+ * Queries run as loops over indexes, as in SQLite, and a named one is planned only once. Statistics would mislead:
  * the outbox is empty whenever it is measured, and then gets a thousand rows at once.
  */
 const PLANNER_SETTINGS = [

@@ -10,16 +10,7 @@ import {
 import type pg from 'pg';
 
 import { markStoreFailure } from '../dialect';
-
-/** Far more than we have. It only bounds what each connection keeps. */
-const MOST_NAMES = 2000;
-const names = new Map<string, string>();
-
-/** PostgreSQL plans a named statement once per connection, and planning costs more than running most of ours. */
-function nameOf(text: string): string | undefined {
-  if (!names.has(text) && names.size < MOST_NAMES) names.set(text, `s${names.size}`);
-  return names.get(text);
-}
+import { type Statement } from '../prepared';
 
 function givesNoRows({ query, sql }: CompiledQuery): boolean {
   const isChange = InsertQueryNode.is(query) || UpdateQueryNode.is(query) || DeleteQueryNode.is(query);
@@ -38,8 +29,7 @@ class PipelinedConnection implements DatabaseConnection {
   constructor(private readonly client: pg.PoolClient) {}
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
-    const { sql: text, parameters } = query;
-    const name = parameters.length > 0 ? nameOf(text) : undefined;
+    const { name, sql: text, parameters } = query as Partial<Statement> & CompiledQuery;
     const reply = this.client.query({ name, text, values: parameters as unknown[] });
     reply.catch(() => (this.#hasFailed = true));
     this.#unanswered.push(reply);
