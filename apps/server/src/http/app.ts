@@ -30,6 +30,9 @@ import { serveWebApp } from './web-app';
 const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
 
+/** Given to Fastify at once, so that it does not load Ajv, which is slow. Its types know only Ajv's compilers. */
+const ZOD_COMPILERS: object = { buildValidator: () => validatorCompiler, buildSerializer: () => serializerCompiler };
+
 export type Routes = (api: Api, services: Services) => void;
 
 const OPEN_ROUTES: Routes[] = [healthRoutes, answerPageRoutes, checkPageRoutes];
@@ -65,8 +68,8 @@ export async function buildApi(
     routerOptions: { maxParamLength: maxHeaderSize },
     trustProxy: settings.trustProxy,
     frameworkErrors: sendError,
+    schemaController: { compilersFactory: ZOD_COMPILERS },
   }).withTypeProvider<ZodTypeProvider>();
-  api.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   applyConventions(api);
   await publishOpenApi(api);
   await serveWebApp(api);
