@@ -2,13 +2,22 @@ import { execFileSync } from 'node:child_process';
 import { renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { addressAt, away, type ServerProcess, TOWN_GAZETTEER_CSV } from '@cpr-alert/testing';
+import {
+  addressAt,
+  away,
+  PostgresCluster,
+  type ServerProcess,
+  type TestVolunteer,
+  TOWN_GAZETTEER_CSV,
+} from '@cpr-alert/testing';
 import pg from 'pg';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
+import { serve } from '@/__tests__/harness/command';
 import { newStore } from '@/__tests__/harness/store';
 
 import { alarmMessages, cluster, twoNodes } from './nodes';
+import { proxyTo } from './proxy';
 
 /** Catches a volunteer's request while it holds the lock, by holding a row that no background job writes. */
 async function caughtInMidWrite(node: ServerProcess) {
@@ -22,6 +31,16 @@ async function caughtInMidWrite(node: ServerProcess) {
   const backend = async () => (await holder.query(waiting)).rows[0]?.pid;
   await expect.poll(backend).toBeDefined();
   return { reply, backend: await backend(), letGo: () => holder.end() };
+}
+
+/** Holds a poll for longer than `expect.poll` waits, so that only a wake-up passes. */
+function heardBy(volunteer: TestVolunteer) {
+  let pushes: unknown;
+  volunteer.pushes(50).then(
+    (messages) => (pushes = messages),
+    (error) => (pushes = error)
+  );
+  return () => pushes;
 }
 
 test('when the node that raised an alarm is killed, the other sends its SMS and calls and keeps its deadlines', async () => {
@@ -88,9 +107,50 @@ test('after a failover that loses commits, no node goes on believing them', asyn
   // One node takes the revisions past where they were before the other writes again.
   await moves.moveTo(away(50));
   for (let edit = 0; edit < 30; edit++) await one.volunteer({ device: null, availability: { availableNow: false } });
-  const held = accepts.at(other.url).pushes(50);
+  const heard = heardBy(accepts.at(other.url));
+  expect((await one.raise()).recipients).toMatchObject([{ distanceM: 50 }, { distanceM: 100 }]);
+  await expect.poll(heard).toHaveLength(1);
   expect((await other.raise()).recipients).toMatchObject([{ distanceM: 50 }, { distanceM: 100 }]);
-  expect(await held).toHaveLength(1);
+});
+
+test('after a switchover that leaves the old server up, a node reads from the new one', async () => {
+  const [old, next] = await Promise.all([PostgresCluster.start(), PostgresCluster.start()]);
+  onTestFinished(async () => void (await Promise.all([old.stop(), next.stop()])));
+  const proxy = await proxyTo(old.port);
+  const node = await serve({ CPR_DATABASE_URL: proxy.url });
+  const volunteer = await node.volunteer({ fix: away(100) });
+
+  await Promise.all([old.halt(), next.halt()]);
+  rmSync(next.folder, { recursive: true });
+  execFileSync('cp', ['-a', old.folder, next.folder]);
+  await Promise.all([old.resume(), next.resume()]);
+  await volunteer.moveTo(away(100));
+
+  const demoter = new pg.Client(old.url);
+  await demoter.connect();
+  proxy.switchTo(next.port);
+  await demoter.query('alter system set default_transaction_read_only = on');
+  await demoter.query('select pg_reload_conf()');
+
+  // Nothing asks the node to write, so it has to notice by itself.
+  const others = "select 1 from pg_stat_activity where backend_type = 'client backend' and pid <> pg_backend_pid()";
+  await expect.poll(async () => (await demoter.query(others)).rowCount).toBe(0);
+  await demoter.end();
+  const heard = heardBy(volunteer);
+  const alarm = await node.raise();
+  await expect.poll(heard).toMatchObject([{ alarmId: alarm.id }]);
+  await expect.poll(() => alarmMessages(node)).toContain(`push alarm ${volunteer.phone}`);
+});
+
+test('a node stops cleanly while the database is silent', async () => {
+  const proxy = await proxyTo(cluster.port);
+  const node = await serve({ CPR_DATABASE_URL: proxy.url });
+  await node.raise();
+
+  proxy.goSilent();
+  await node.stop('SIGTERM');
+
+  expect(node.command.child.exitCode).toBe(0);
 });
 
 test('a database connection that goes silent costs one 503, not the node', async () => {

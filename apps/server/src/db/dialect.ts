@@ -2,11 +2,22 @@ import { type CreateTableBuilder, type Dialect, type RawBuilder } from 'kysely';
 
 import { type Db } from './schema';
 
+/** What only a database that nodes share has. */
+export interface DatabaseServer {
+  /** A connection for the store's writes alone, so that no alarm waits behind reads. */
+  readonly writer: Dialect;
+  /** Tells the other nodes, on commit, that there are new messages. */
+  announce(transaction: Db): Promise<void>;
+  /** Hears other nodes' announcements until the returned function is called. */
+  listen(onAnnouncement: () => void): () => void;
+  /** Replaces every other connection. A server that has been replaced may go on answering reads, with old data. */
+  followWriter(): void;
+}
+
 /** Everything in which SQLite and PostgreSQL differ. Queries and migrations are written once against this. */
 export interface StoreDialect {
   readonly kysely: Dialect;
-  /** A connection for the store's writes alone, where the database has more than one: no alarm waits behind reads. */
-  readonly writer?: Dialect;
+  readonly server?: DatabaseServer;
   readonly bytesType: 'blob' | 'bytea';
   /** Changes when the database server restarts or another takes its place. */
   readonly incarnation: RawBuilder<string>;
@@ -14,10 +25,6 @@ export interface StoreDialect {
   clustered<Table extends string, Column extends string>(
     table: CreateTableBuilder<Table, Column>
   ): CreateTableBuilder<Table, Column>;
-  /** Tells the other nodes, on commit, that there are new messages. */
-  announce(transaction: Db): Promise<void>;
-  /** Hears other nodes' announcements until the returned function is called. */
-  listen(onAnnouncement: () => void): () => Promise<void>;
   /** Upkeep that would otherwise fall on whichever commit comes next, which may be an alarm's. Call it often. */
   tidy(db: Db): Promise<void>;
   /** Removes deleted rows' bytes from the files that we own. */

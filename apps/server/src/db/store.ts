@@ -7,9 +7,12 @@ import { type Clock } from '@/clock';
 import { type Roster } from '@/roster/roster';
 
 import { connectThrough, type Database } from './database';
+import { type DatabaseServer } from './dialect';
 import { prepared } from './prepared';
 import { type Db, type Tables } from './schema';
 import { type Rank, WriteQueue } from './write-queue';
+
+const LONGEST_WITHOUT_WRITE_MS = 2000;
 
 /** One write, holding the lock. It awaits nothing but its own queries. */
 export interface Write {
@@ -38,7 +41,9 @@ const storeLastMessageId = prepared((db, lastMessageId: number) => db.updateTabl
 export class Store extends EventEmitter<StoreEvents> {
   readonly #queue = new WriteQueue<Write>((work) => this.#transact(work));
   readonly #writer: Db;
-  readonly #stopListening: () => Promise<void>;
+  readonly #server: DatabaseServer | undefined;
+  readonly #stopListening: (() => void) | undefined;
+  #wroteAt = performance.now();
   #incarnation: string | undefined;
 
   readonly #takeLock = prepared((db) =>
@@ -55,8 +60,9 @@ export class Store extends EventEmitter<StoreEvents> {
     private readonly timeZone: string
   ) {
     super();
-    this.#writer = database.dialect.writer ? connectThrough(database.dialect.writer) : database.db;
-    this.#stopListening = database.dialect.listen(() => this.emit('messages', 'anotherNode'));
+    this.#server = database.dialect.server;
+    this.#writer = this.#server ? connectThrough(this.#server.writer) : database.db;
+    this.#stopListening = this.#server?.listen(() => this.emit('messages', 'anotherNode'));
   }
 
   moment(): Moment {
@@ -68,9 +74,15 @@ export class Store extends EventEmitter<StoreEvents> {
     return this.#queue.add(work, rank);
   }
 
+  /** Only a write shows that the database server has been replaced, so a quiet node makes an empty one. */
+  async checkIn(): Promise<void> {
+    const isQuiet = performance.now() - this.#wroteAt > LONGEST_WITHOUT_WRITE_MS;
+    if (this.#server && isQuiet) await this.write(() => Promise.resolve(), 'dispatch');
+  }
+
   async close(): Promise<void> {
     await this.#queue.idle();
-    await this.#stopListening();
+    this.#stopListening?.();
     await Promise.all([this.#writer.destroy(), this.database.db.destroy()]);
   }
 
@@ -87,7 +99,7 @@ export class Store extends EventEmitter<StoreEvents> {
       const outcome = await work({ db, revision, moment: this.moment(), roster: this.roster, takeMessageIds });
       if (messageCount > 0) {
         await storeLastMessageId(db, lastMessageId + messageCount);
-        await this.database.dialect.announce(db);
+        await this.#server?.announce(db);
       }
       return outcome;
     });
@@ -101,12 +113,14 @@ export class Store extends EventEmitter<StoreEvents> {
 
     // A failover or a restore can lose commits that the roster has seen, and then hand their revisions out again.
     if (counter.revision <= this.roster.revision || incarnation !== (this.#incarnation ?? incarnation)) {
+      this.#server?.followWriter();
       await this.roster.load(db);
       this.emit('reloaded');
     } else {
       await this.roster.catchUp(db);
     }
     this.#incarnation = incarnation;
+    this.#wroteAt = performance.now();
     return counter;
   }
 }

@@ -67,7 +67,11 @@ export class Sender {
     await pTimeout(Promise.all(running.map(({ ended }) => ended)), { milliseconds: STOP_PATIENCE_MS, message: false });
     const sent = this.#idsOf('sent');
     for (const { controller } of running) controller.abort();
-    if (sent.length > 0) await this.services.store.write((write) => removeMessages(write, sent));
+    if (sent.length === 0) return;
+    const { store, log } = this.services;
+    await store
+      .write((write) => removeMessages(write, sent))
+      .catch((error: unknown) => log.warn({ err: error }, 'The last sends could not be recorded, and may be repeated'));
   }
 
   #idsOf(outcome: Send['outcome']): number[] {

@@ -15,7 +15,7 @@ import { Job } from './job';
 const TICK_MS = 200;
 const HOUSEKEEPING_MS = 10 * MINUTE_MS;
 
-type JobName = 'polls' | 'dispatch' | 'roster' | 'aeds' | 'regions' | 'database' | 'housekeeping';
+type JobName = 'polls' | 'dispatch' | 'roster' | 'aeds' | 'regions' | 'checkIn' | 'database' | 'housekeeping';
 
 /** Everything that a node does unasked. All of it follows from rows, so any node can pick up after another. */
 export class Scheduler {
@@ -25,7 +25,7 @@ export class Scheduler {
   #housekeepingAt = -Infinity;
 
   constructor(private readonly services: Services) {
-    const { log, db, dialect, roster, aeds, longPolls } = services;
+    const { log, db, dialect, store, roster, aeds, longPolls } = services;
     this.#sender = new Sender(services, () => this.#wake('dispatch'));
     this.#jobs = {
       polls: new Job('Waking long polls', log, () => longPolls.wakeForNewPushes()),
@@ -33,6 +33,7 @@ export class Scheduler {
       roster: new Job('Following the roster', log, () => roster.catchUp(db)),
       aeds: new Job('Following the AEDs', log, () => aeds.refresh()),
       regions: new Job('Placing alarms in regions', log, () => assignRegions(services)),
+      checkIn: new Job('Reaching the database', log, () => store.checkIn()),
       database: new Job('Tidying the database', log, () => dialect.tidy(db)),
       housekeeping: new Job('Housekeeping', log, () => this.#keepHouse()),
     };

@@ -58,28 +58,34 @@ export function openPool(connectionString: string, size: number): pg.Pool {
     .on('release', (_, client) => socketOf(client).setTimeout(0));
 }
 
-/** Hears a channel, through any loss of the connection, until the returned function is called. */
-export function listen(
-  connectionString: string,
-  channel: string,
-  onPayload: (payload?: string) => void
-): () => Promise<void> {
+export interface Listener {
+  reconnect(): void;
+  stop(): void;
+}
+
+/** Hears a channel, through any loss of the connection. It hangs up without a goodbye, which might get no reply. */
+export function listen(connectionString: string, channel: string, onPayload: (payload?: string) => void): Listener {
   let client: pg.Client;
   let retry: NodeJS.Timeout | undefined;
 
   const connect = (): void => {
-    client = new pg.Client(clientConfig(connectionString));
+    const connecting = (client = new pg.Client(clientConfig(connectionString)));
     client.on('error', ignoreConnectionError).on('notification', ({ payload }) => onPayload(payload));
     client.once('end', () => (retry = setTimeout(connect, RELISTEN_MS)));
     client
       .connect()
-      .then(() => client.query(`listen ${channel}`))
-      .catch(() => client.end());
+      .then(() => connecting.query(`listen ${channel}`))
+      .catch(() => socketOf(connecting).destroy());
   };
-  connect();
-
-  return () => {
+  const stop = (): void => {
     clearTimeout(retry);
-    return client.removeAllListeners('end').end();
+    socketOf(client.removeAllListeners('end')).destroy();
   };
+  const reconnect = (): void => {
+    stop();
+    connect();
+  };
+
+  connect();
+  return { reconnect, stop };
 }

@@ -24,14 +24,15 @@ function givesNoRows({ query, sql }: CompiledQuery): boolean {
 class PipelinedConnection implements DatabaseConnection {
   isInTransaction = false;
   #unanswered: Promise<unknown>[] = [];
-  #hasFailed = false;
+  /** Never used again. A failure does this too, as a named statement may be its cause: a migration outdates them. */
+  isRetired = false;
 
   constructor(private readonly client: pg.PoolClient) {}
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     const { name, sql: text, parameters } = query as Partial<Statement> & CompiledQuery;
     const reply = this.client.query({ name, text, values: parameters as unknown[] });
-    reply.catch(() => (this.#hasFailed = true));
+    reply.catch(() => (this.isRetired = true));
     this.#unanswered.push(reply);
     if (this.isInTransaction && givesNoRows(query)) return { rows: [] };
 
@@ -43,16 +44,23 @@ class PipelinedConnection implements DatabaseConnection {
     throw new Error('Queries are not streamed');
   }
 
-  /** After a failure the connection is dropped, as its named statements may be the cause: a migration outdates them. */
   release(): void {
-    this.client.release(this.#hasFailed);
+    this.client.release(this.isRetired);
   }
 }
 
 export class PipelinedDriver implements Driver {
-  readonly #connections = new WeakMap<pg.PoolClient, PipelinedConnection>();
+  readonly #connections = new Map<pg.PoolClient, PipelinedConnection>();
 
-  constructor(private readonly pool: pg.Pool) {}
+  constructor(private readonly pool: pg.Pool) {
+    pool.on('connect', (client) => this.#connections.set(client, new PipelinedConnection(client)));
+    pool.on('remove', (client) => this.#connections.delete(client));
+  }
+
+  /** Running queries finish, and later ones get new connections. */
+  retireConnections(): void {
+    for (const connection of this.#connections.values()) connection.isRetired = true;
+  }
 
   init(): Promise<void> {
     return Promise.resolve();
@@ -60,9 +68,10 @@ export class PipelinedDriver implements Driver {
 
   async acquireConnection(): Promise<PipelinedConnection> {
     const client = await this.pool.connect().catch((error: unknown) => Promise.reject(markStoreFailure(error)));
-    const connection = this.#connections.get(client) ?? new PipelinedConnection(client);
-    this.#connections.set(client, connection);
-    return connection;
+    const connection = this.#connections.get(client) as PipelinedConnection;
+    if (!connection.isRetired) return connection;
+    connection.release();
+    return this.acquireConnection();
   }
 
   async beginTransaction(connection: PipelinedConnection): Promise<void> {

@@ -3,15 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { type Dialect, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, sql } from 'kysely';
 
 import { type StoreDialect } from '../dialect';
-import { listen, openPool } from './connections';
+import { listen, type Listener, openPool } from './connections';
 import { PipelinedDriver } from './driver';
 
 const CHANNEL = 'cpr_alert_messages';
 const READERS = 6;
 
-function pooled(connectionString: string, connections: number): Dialect {
+function through(driver: PipelinedDriver): Dialect {
   return {
-    createDriver: () => new PipelinedDriver(openPool(connectionString, connections)),
+    createDriver: () => driver,
     createAdapter: () => new PostgresAdapter(),
     createQueryCompiler: () => new PostgresQueryCompiler(),
     createIntrospector: (db) => new PostgresIntrospector(db),
@@ -21,14 +21,26 @@ function pooled(connectionString: string, connections: number): Dialect {
 export function postgresDialect(connectionString: string): StoreDialect {
   const thisNode = randomUUID();
   const announcement = sql`notify ${sql.id(CHANNEL)}, ${sql.lit(thisNode)}`;
+  const readers = new PipelinedDriver(openPool(connectionString, READERS));
+  let listener: Listener | undefined;
+
   return {
-    kysely: pooled(connectionString, READERS),
-    writer: pooled(connectionString, 1),
+    kysely: through(readers),
+    server: {
+      writer: through(new PipelinedDriver(openPool(connectionString, 1))),
+      announce: async (transaction) => void (await announcement.execute(transaction)),
+      listen(onAnnouncement) {
+        listener = listen(connectionString, CHANNEL, (node) => node !== thisNode && onAnnouncement());
+        return listener.stop;
+      },
+      followWriter() {
+        readers.retireConnections();
+        listener?.reconnect();
+      },
+    },
     bytesType: 'bytea',
     incarnation: sql`pg_postmaster_start_time()::text`,
     clustered: (table) => table,
-    announce: async (transaction) => void (await announcement.execute(transaction)),
-    listen: (onAnnouncement) => listen(connectionString, CHANNEL, (node) => node !== thisNode && onAnnouncement()),
     tidy: () => Promise.resolve(),
     scrub: () => Promise.resolve(),
   };

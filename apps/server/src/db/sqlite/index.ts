@@ -62,8 +62,6 @@ export function sqliteDialect(file: string): StoreDialect {
     bytesType: 'blob',
     incarnation: sql`''`,
     clustered: (table) => table.modifyEnd(sql`without rowid`),
-    announce: () => Promise.resolve(),
-    listen: () => () => Promise.resolve(),
     tidy: (db) => log.checkpoint(db),
     scrub: (db) => log.truncate(db),
   };
