@@ -12,17 +12,21 @@ export interface Acknowledgement {
   readonly ids: readonly number[];
 }
 
-const pushesWith = prepared((db, ids: readonly number[]) => db.selectFrom('pushes').selectAll().where('id', 'in', ids));
+const pushesFor = prepared((db, volunteerIds: readonly string[]) =>
+  db.selectFrom('pushes').selectAll().where('volunteerId', 'in', volunteerIds)
+);
 const removePushes = prepared((db, ids: readonly number[]) => db.deleteFrom('pushes').where('id', 'in', ids));
 
-/** Removes the pushes named, as far as they are those of whoever names them. */
+/** Removes the pushes named, as far as they are those of whoever names them. Naming many costs no more reads. */
 async function takePushes({ db }: Write, acknowledgements: readonly Acknowledgement[]): Promise<Tables['pushes'][]> {
-  const named = new Set(acknowledgements.flatMap(({ volunteerId, ids }) => ids.map((id) => `${volunteerId} ${id}`)));
+  const byVolunteer = new Map<string, Acknowledgement[]>();
+  for (const one of acknowledgements)
+    byVolunteer.set(one.volunteerId, [...(byVolunteer.get(one.volunteerId) ?? []), one]);
+  const isNamed = ({ id, volunteerId }: Tables['pushes']): boolean =>
+    byVolunteer.get(volunteerId)?.some(({ ids }) => ids.includes(id)) ?? false;
+
   const taken: Tables['pushes'][] = [];
-  for (const ids of chunks(acknowledgements.flatMap((acknowledgement) => acknowledgement.ids))) {
-    const pushes = await pushesWith(db, ids);
-    taken.push(...pushes.filter(({ id, volunteerId }) => named.has(`${volunteerId} ${id}`)));
-  }
+  for (const ids of chunks([...byVolunteer.keys()])) taken.push(...(await pushesFor(db, ids)).filter(isNamed));
   for (const ids of chunks(taken.map(({ id }) => id))) await removePushes(db, ids);
   return taken.sort((a, b) => a.id - b.id);
 }
