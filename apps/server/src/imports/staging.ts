@@ -2,11 +2,10 @@ import { randomInt } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import { MINUTE_MS } from '@cpr-alert/core';
-import { type InsertObject } from 'kysely';
 
-import { chunks } from '@/db/chunks';
 import { type ImportedTables, type ImportKind } from '@/db/imported-tables';
-import { type Db, type Tables } from '@/db/schema';
+import { insertRows } from '@/db/insert-rows';
+import { type Db } from '@/db/schema';
 import { UserError } from '@/user-error';
 
 const ROWS_PER_STEP = 1000;
@@ -67,7 +66,7 @@ async function sweep(db: Db): Promise<void> {
 /** The hidden rows of one running import. */
 export class Staging {
   readonly #id = randomInt(2 ** 31);
-  readonly #waiting = new Map<RowTable, InsertObject<Tables, RowTable>[]>();
+  readonly #waiting = new Map<RowTable, ImportedTables[RowTable][]>();
   #count = 0;
 
   private constructor(private readonly db: Db) {}
@@ -102,7 +101,7 @@ export class Staging {
   async add<Table extends RowTable>(table: Table, row: Staged<Table>): Promise<void> {
     const rows = this.#waiting.get(table) ?? [];
     if (rows.length === 0) this.#waiting.set(table, rows);
-    rows.push({ importId: this.#id, seq: this.#count++, ...row } as InsertObject<Tables, RowTable>);
+    rows.push({ importId: this.#id, seq: this.#count++, ...row } as ImportedTables[Table]);
     if (rows.length === ROWS_PER_STEP) await this.#flush(table);
   }
 
@@ -112,7 +111,7 @@ export class Staging {
     this.#waiting.delete(table);
     await step(this.db, async (on) => {
       await this.#setLease(on, Date.now() + LEASE_MS);
-      for (const chunk of chunks(rows)) await on.insertInto(table).values(chunk).execute();
+      await insertRows(on, table, rows);
     });
   }
 
