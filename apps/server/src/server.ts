@@ -56,7 +56,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       roster,
       aeds: new AedCatalog(db, timeZone, country),
       longPolls: new LongPolls(db),
-      turns: new Turns(),
+      turns: new Turns(() => database.dialect.server?.hasSpareReaders() ?? true),
       notifier: recorder ?? notifier,
       sign: await loadSigner(db),
       publicUrl: () => settings.publicUrl ?? url,

@@ -20,7 +20,7 @@ async function serve(settings: Settings): Promise<void> {
   const { dispatchKeyFile } = await import('@/auth/dispatch-key');
   const server = await startServer(settings);
   stopOnSignal(server.stop);
-  limitHeapGrowth(10);
+  limitHeapGrowth(25);
 
   const { dataDir, dispatchKey, notifier, testEndpoints } = settings;
   const lines = [

@@ -6,6 +6,7 @@ import { type Db } from './schema';
 export interface DatabaseServer {
   /** A connection for the store's writes alone, so that no alarm waits behind reads. */
   readonly writer: Dialect;
+  hasSpareReaders(): boolean;
   /** Tells the other nodes, on commit, that there are new messages. */
   announce(transaction: Db): Promise<void>;
   /** Hears other nodes' announcements until the returned function is called. */

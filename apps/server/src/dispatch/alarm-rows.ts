@@ -42,14 +42,27 @@ function toRecipient(row: RecipientRow): Recipient {
   };
 }
 
+/** Field by field, as spreading a thousand of these delays the first push by milliseconds. */
 export function toRecipientRow(alarm: Alarm, recipient: Recipient, version: number): RecipientRow {
   return {
     alarmId: alarm.id,
-    version,
-    engaged: toFlag(isEngaged(alarm, recipient)),
-    ...recipient,
+    volunteerId: recipient.volunteerId,
+    round: recipient.round,
+    locatedBy: recipient.locatedBy,
+    distanceM: recipient.distanceM,
+    task: recipient.task,
+    aedId: recipient.aedId,
+    notifiedAt: recipient.notifiedAt,
+    channel: recipient.channel,
     pushed: toFlag(recipient.pushed),
     texted: toFlag(recipient.texted),
+    followUpAt: recipient.followUpAt,
+    response: recipient.response,
+    cancelReason: recipient.cancelReason,
+    respondedAt: recipient.respondedAt,
+    arrivedAt: recipient.arrivedAt,
+    engaged: toFlag(isEngaged(alarm, recipient)),
+    version,
   };
 }
 

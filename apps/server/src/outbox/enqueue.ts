@@ -18,7 +18,7 @@ const listPushesFrom = prepared((db, firstId: number) =>
 export async function enqueue(write: Write, messages: readonly NewMessage[]): Promise<void> {
   if (messages.length === 0) return;
   const firstId = write.takeMessageIds(messages.length);
-  const rows = messages.map((message, index) => ({ ...message, id: firstId + index, dueAt: write.moment.now }));
+  const rows = messages.map((message, index) => ({ id: firstId + index, dueAt: write.moment.now, ...message }));
   await insertRows(write.db, 'outbox', rows);
   await listPushesFrom(write.db, firstId);
 }

@@ -21,13 +21,15 @@ function through(driver: PipelinedDriver): Dialect {
 export function postgresDialect(connectionString: string): StoreDialect {
   const thisNode = randomUUID();
   const announcement = sql`notify ${sql.id(CHANNEL)}, ${sql.lit(thisNode)}`;
-  const readers = new PipelinedDriver(openPool(connectionString, READERS));
+  const readerPool = openPool(connectionString, READERS);
+  const readers = new PipelinedDriver(readerPool);
   let listener: Listener | undefined;
 
   return {
     kysely: through(readers),
     server: {
       writer: through(new PipelinedDriver(openPool(connectionString, 1))),
+      hasSpareReaders: () => readerPool.totalCount - readerPool.idleCount + readerPool.waitingCount < READERS / 2,
       announce: async (transaction) => void (await announcement.execute(transaction)),
       listen(onAnnouncement) {
         listener = listen(connectionString, CHANNEL, (node) => node !== thisNode && onAnnouncement());
