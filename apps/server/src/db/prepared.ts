@@ -1,4 +1,4 @@
-import { type Compilable, type CompiledQuery, type DialectAdapter } from 'kysely';
+import { type Compilable, type CompiledQuery, type DialectAdapter, SelectQueryNode } from 'kysely';
 
 import { type Db } from './schema';
 
@@ -10,6 +10,12 @@ export interface Statement<Row = unknown> extends CompiledQuery<Row> {
   readonly name: string;
 }
 
+/** An adapter whose database is in this process, and so can read without Kysely's dozen awaits. */
+export interface DirectReader extends DialectAdapter {
+  /** Gives nothing while another's transaction is open, whose rows are not committed. */
+  readDirectly(db: Db, sql: string, parameters: readonly unknown[]): unknown[] | undefined;
+}
+
 let statementCount = 0;
 
 /** Compiles each shape of a query once, and apart for each database, as their SQL differs. */
@@ -17,9 +23,11 @@ export function statementCache<Row>(): (db: Db, shape: string, build: () => Comp
   const byDatabase = new WeakMap<DialectAdapter, Map<string, Statement<Row>>>();
   return (db, shape, build) => {
     const { adapter } = db.getExecutor();
-    const byShape = byDatabase.get(adapter) ?? new Map<string, Statement<Row>>();
-    const statement = byShape.get(shape) ?? { ...build().compile(), name: `s${statementCount++}` };
-    byDatabase.set(adapter, byShape.set(shape, statement));
+    const known = byDatabase.get(adapter)?.get(shape);
+    if (known) return known;
+
+    const statement = { ...build().compile(), name: `s${statementCount++}` };
+    byDatabase.set(adapter, (byDatabase.get(adapter) ?? new Map<string, Statement<Row>>()).set(shape, statement));
     return statement;
   };
 }
@@ -42,12 +50,18 @@ export function prepared<Args extends Argument[], Row>(
   const statementFor = statementCache<Row>();
 
   return async (db, ...args) => {
-    const lengths = args.map((argument) => (Array.isArray(argument) ? argument.length : 1));
-    const statement = statementFor(db, lengths.join(), () => build(db, ...placeholdersFor(args)));
-    const values = ([] as Value[]).concat(...args);
+    const values: Value[] = [];
+    let shape = '';
+    for (const argument of args) {
+      if (typeof argument === 'object') shape += `${values.push(...argument)} `;
+      else values.push(argument);
+    }
+    const statement = statementFor(db, shape, () => build(db, ...placeholdersFor(args)));
     const parameters = statement.parameters.map((value) =>
       typeof value === 'string' && value[0] === PLACEHOLDER ? values[Number(value.slice(1))] : value
     );
-    return (await db.executeQuery<Row>({ ...statement, parameters })).rows;
+    const adapter: Partial<DirectReader> = db.getExecutor().adapter;
+    const rows = SelectQueryNode.is(statement.query) && adapter.readDirectly?.(db, statement.sql, parameters);
+    return rows ? (rows as Row[]) : (await db.executeQuery<Row>({ ...statement, parameters })).rows;
   };
 }

@@ -88,7 +88,7 @@ export async function findDue(db: Db, moment: Moment): Promise<DueMessages> {
     const isWanted = message.kind === 'close' || !isPaused(message, moment);
     const hasDestination = message.channel !== 'push' || message.pushToken !== null;
     if (isTrue && isWanted && hasDestination)
-      due.toSend.push({ ...message, phone: parseDetails(message.content).phone });
+      due.toSend.push({ phone: parseDetails(message.content).phone, ...message });
     else due.outdatedIds.push(message.id);
   }
   return due;

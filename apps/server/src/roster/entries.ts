@@ -6,8 +6,9 @@ import { addressesIn, certifiedThroughIn, FLAG, flagIn, pausedUntilIn, type Rost
 export type Seat = number;
 
 /** Byte offsets in one volunteer's record. `fixAt` is NaN without a fix. */
-const AT = { fixAt: 0, fixLat: 8, fixLng: 16, lastRead: 24, hasLongFacts: 28, facts: 29 } as const;
+const AT = { fixAt: 0, fixLat: 8, fixLng: 16, lastRank: 24, hasLongFacts: 28, facts: 29 } as const;
 const RECORD_BYTES = 160;
+const CACHE_LINE_BYTES = 64;
 
 interface Table {
   records: DataView;
@@ -85,7 +86,8 @@ function viewOf({ buffer, byteOffset, byteLength }: Buffer): DataView {
 export class Entries {
   #bytes = Buffer.alloc(RECORD_BYTES);
   readonly #table: Table = { records: viewOf(this.#bytes), ids: [], longFacts: new Map() };
-  #reading = 0;
+  /** Keeps the compiler from dropping the reads that fetch records ahead. */
+  #fetched = 0;
 
   add(id: string): Seat {
     const seat = this.#table.ids.push(id) - 1;
@@ -120,12 +122,17 @@ export class Entries {
   /** The entry of each of these seats once, however often it is named. */
   distinct(seats: readonly Seat[]): RosterEntry[] {
     const { records } = this.#table;
-    const reading = (this.#reading = (this.#reading + 1) | 0);
+    // This pass has no branch to guess, so the processor fetches many records at once, and both halves of each.
+    for (let rank = 0; rank < seats.length; rank++) {
+      const start = (seats[rank] as Seat) * RECORD_BYTES;
+      this.#fetched ^= records.getUint8(start) ^ records.getUint8(start + CACHE_LINE_BYTES);
+      records.setInt32(start + AT.lastRank, rank, true);
+    }
+
     const entries: RosterEntry[] = [];
-    for (const seat of seats) {
-      if (records.getInt32(seat * RECORD_BYTES + AT.lastRead, true) === reading) continue;
-      records.setInt32(seat * RECORD_BYTES + AT.lastRead, reading, true);
-      entries.push(this.at(seat));
+    for (let rank = 0; rank < seats.length; rank++) {
+      const seat = seats[rank] as Seat;
+      if (records.getInt32(seat * RECORD_BYTES + AT.lastRank, true) === rank) entries.push(this.at(seat));
     }
     return entries;
   }

@@ -4,6 +4,7 @@ import { startStory } from '@/__tests__/harness/story';
 
 import { isStoreFailure } from '../dialect';
 import { insertRows } from '../insert-rows';
+import { prepared } from '../prepared';
 import { type Write } from '../store';
 
 const startServices = async () => (await startStory({ town: false })).server.services;
@@ -69,4 +70,20 @@ test.each([0, 1, 32, 33, 256, 289])('%i rows are inserted and updated whole', as
   expect(await db.selectFrom('roster').selectAll().orderBy('volunteerId').execute()).toMatchObject(
     rows(-1).map((row) => ({ ...row, factsRevision: -2 }))
   );
+});
+
+test('a read outside a write never sees what that write has not committed', async () => {
+  const { store, db } = await startServices();
+  const named = prepared((on, name: string) => on.selectFrom('secrets').select('name').where('name', '=', name));
+  let outside;
+
+  const undone = store.write(async (write) => {
+    await insertRows(write.db, 'secrets', [{ name: 'uncommitted', value: '' }]);
+    expect(await named(write.db, 'uncommitted')).toHaveLength(1);
+    outside = named(db, 'uncommitted');
+    throw new Error('Undone');
+  });
+
+  await expect(undone).rejects.toThrow('Undone');
+  expect(await outside).toEqual([]);
 });

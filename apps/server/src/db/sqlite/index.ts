@@ -6,12 +6,15 @@ import {
   type DatabaseConnection,
   sql,
   SqliteAdapter,
+  type SqliteDatabase,
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from 'kysely';
 
 import { markStoreFailure, type StoreDialect } from '../dialect';
+import { type DirectReader } from '../prepared';
+import { type Db } from '../schema';
 import { connect } from './connection';
 import { WriteAheadLog } from './write-ahead-log';
 
@@ -44,7 +47,20 @@ class PatientDriver extends SqliteDriver {
   }
 }
 
-class TransactionalAdapter extends SqliteAdapter {
+class InProcessAdapter extends SqliteAdapter implements DirectReader {
+  constructor(private readonly database: SqliteDatabase) {
+    super();
+  }
+
+  readDirectly(db: Db, text: string, parameters: readonly unknown[]): unknown[] | undefined {
+    if (this.database.inTransaction !== db.isTransaction) return undefined;
+    try {
+      return this.database.prepare(text).all(parameters);
+    } catch (error) {
+      throw markStoreFailure(error);
+    }
+  }
+
   override get supportsTransactionalDdl(): boolean {
     return true;
   }
@@ -52,10 +68,11 @@ class TransactionalAdapter extends SqliteAdapter {
 
 export function sqliteDialect(file: string): StoreDialect {
   const log = new WriteAheadLog(file);
+  const database = connect(file, () => log.close());
   return {
     kysely: {
-      createDriver: () => new PatientDriver({ database: connect(file, () => log.close()) }),
-      createAdapter: () => new TransactionalAdapter(),
+      createDriver: () => new PatientDriver({ database }),
+      createAdapter: () => new InProcessAdapter(database),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
